@@ -1,0 +1,22 @@
+const packagesShippedAsModules = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/browser/'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns: [
+        `node_modules/(?!${packagesShippedAsModules.join('|')})`,
+      ],
+    },
+  ],
+};
