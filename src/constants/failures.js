@@ -1,0 +1,62 @@
+/** Every way a job can fail. Each code has its words under `failure` in the locales. */
+export const FailureCode = Object.freeze({
+  // The phone's radio
+  cancelled: 'cancelled',
+  contactLost: 'contactLost',
+  nfcOff: 'nfcOff',
+  nfcAbsent: 'nfcAbsent',
+  radioBusy: 'radioBusy',
+  sheetTimedOut: 'sheetTimedOut',
+
+  // The exchange with a tag
+  commandRefused: 'commandRefused',
+  badReply: 'badReply',
+  timedOut: 'timedOut',
+  notWritable: 'notWritable',
+
+  // Scanning and writing
+  unsupportedModel: 'unsupportedModel',
+  modelMismatch: 'modelMismatch',
+  otherDevice: 'otherDevice',
+  rescanNeeded: 'rescanNeeded',
+  verifyMismatch: 'verifyMismatch',
+  recordNotStored: 'recordNotStored',
+  recordUnreadable: 'recordUnreadable',
+
+  // The phone's storage
+  storageRead: 'storageRead',
+  storageWrite: 'storageWrite',
+  indexUnreadable: 'indexUnreadable',
+  backupUnreadable: 'backupUnreadable',
+
+  // Files
+  fileTooLarge: 'fileTooLarge',
+  fileUnreadable: 'fileUnreadable',
+  fileNotJson: 'fileNotJson',
+  fileCutShort: 'fileCutShort',
+  fileWithoutVersion: 'fileWithoutVersion',
+  fileTooNew: 'fileTooNew',
+  fileWithoutModel: 'fileWithoutModel',
+  fileModelUnsupported: 'fileModelUnsupported',
+  fileWithoutValues: 'fileWithoutValues',
+  fileValueNotNumber: 'fileValueNotNumber',
+  shareFailed: 'shareFailed',
+
+  unexpected: 'unexpected',
+});
+
+/** An error that users are told about. `details` fills the blanks in its words. */
+export class Failure extends Error {
+  constructor(code, details = {}, cause = undefined) {
+    super(code, {cause});
+    this.name = 'Failure';
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function asFailure(error) {
+  return error instanceof Failure
+    ? error
+    : new Failure(FailureCode.unexpected, {cause: String(error)}, error);
+}
