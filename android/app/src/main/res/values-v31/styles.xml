@@ -1,0 +1,9 @@
+<resources>
+
+    <!-- From Android 12 the system draws the launch screen. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenAnimatedIcon">@drawable/mark</item>
+        <item name="android:windowSplashScreenBackground">@color/graphite</item>
+    </style>
+
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="graphite">#23292E</color>
+</resources>
