@@ -1,0 +1,73 @@
+import {version} from '../../package.json';
+import {captures, textOf} from './projectFiles';
+
+const gradle = textOf('android/app/build.gradle');
+
+function manifest(sourceSet) {
+  return textOf(`android/app/src/${sourceSet}/AndroidManifest.xml`);
+}
+
+function requestedPermissions(sourceSet) {
+  return captures(manifest(sourceSet), /permission\.(\w+)"(?![^>]*"remove")/g);
+}
+
+function removedPermissions(sourceSet) {
+  return captures(
+    manifest(sourceSet),
+    /permission\.(\w+)"\s+tools:node="remove"/g,
+  );
+}
+
+test('a release asks for NFC and nothing else', () => {
+  expect(['main', 'release'].flatMap(requestedPermissions)).toEqual(['NFC']);
+});
+
+test("a release drops any library's request for the network", () => {
+  expect(removedPermissions('release')).toEqual(['INTERNET']);
+});
+
+test("every build drops the libraries' requests for storage", () => {
+  expect(removedPermissions('main')).toEqual([
+    'WRITE_EXTERNAL_STORAGE',
+    'READ_EXTERNAL_STORAGE',
+  ]);
+});
+
+test.each(['debug', 'debugOptimized'])('a %s build can reach Metro', build => {
+  expect(requestedPermissions(build)).toEqual(['INTERNET']);
+});
+
+test('NFC hardware is optional', () => {
+  expect(manifest('main')).toMatch(
+    /"android.hardware.nfc"\s+android:required="false"/,
+  );
+});
+
+test("Android's own backup is off", () => {
+  expect(manifest('main')).toContain('android:allowBackup="false"');
+});
+
+test.each(['cloud-backup', 'device-transfer'])(
+  'the database is left out of a %s',
+  section => {
+    const [file] = captures(manifest('main'), /dataExtractionRules="@(.*?)"/g);
+    const rules = textOf(`android/app/src/main/res/${file}.xml`);
+
+    const [inSection] = captures(
+      rules,
+      new RegExp(`<${section}>(.*)</${section}>`, 'gs'),
+    );
+
+    expect(inSection).toContain('<exclude domain="database" path="." />');
+  },
+);
+
+test('a release is signed with the upload key and no other', () => {
+  const [release] = captures(gradle, /buildTypes \{.*release \{(.*)/gs);
+
+  expect(captures(release, /signingConfigs\.(\w+)/g)).toEqual(['release']);
+});
+
+test("the version is package.json's", () => {
+  expect(captures(gradle, /versionName "(.*)"/g)).toEqual([version]);
+});

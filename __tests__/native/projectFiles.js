@@ -1,0 +1,15 @@
+import {readFileSync} from 'fs';
+import {join} from 'path';
+
+export function bytesOf(path) {
+  return readFileSync(join(__dirname, '../..', path));
+}
+
+export function textOf(path) {
+  return bytesOf(path).toString();
+}
+
+/** What the pattern's first group captures, for each match. */
+export function captures(text, pattern) {
+  return [...text.matchAll(pattern)].map(match => match[1]);
+}
