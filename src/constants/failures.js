@@ -22,6 +22,7 @@ export const FailureCode = Object.freeze({
   verifyMismatch: 'verifyMismatch',
   recordNotStored: 'recordNotStored',
   recordUnreadable: 'recordUnreadable',
+  writeUnderWay: 'writeUnderWay',
 
   // The phone's storage
   storageRead: 'storageRead',
@@ -59,4 +60,14 @@ export function asFailure(error) {
   return error instanceof Failure
     ? error
     : new Failure(FailureCode.unexpected, {cause: String(error)}, error);
+}
+
+/** Whether the contact broke off, so that another touch may well succeed. */
+export function isBrokenContact(failure) {
+  return [
+    FailureCode.contactLost,
+    FailureCode.commandRefused,
+    FailureCode.badReply,
+    FailureCode.timedOut,
+  ].includes(failure.code);
 }
