@@ -1,0 +1,55 @@
+import {stockConfigurations} from '../../src/catalogue';
+import {FakeInstrument} from './FakeInstrument';
+
+const stock = id => stockConfigurations.find(each => each.id === id).values;
+
+/** A working day of a heated tank that is drawn down and refilled twice. */
+export function tankLog(sampleCount = 107) {
+  const rows = Array.from({length: sampleCount}, (_, index) => {
+    const sinceRefill = (index + 5) % 42;
+    const ripple = Math.sin(index * 1.7) * 0.4;
+    const level =
+      sinceRefill < 4 ? 28 + sinceRefill * 16 : 98.5 - sinceRefill * 1.68;
+    const chill =
+      sinceRefill < 4
+        ? sinceRefill * 3.5
+        : 14 * Math.exp((4 - sinceRefill) / 8);
+    const ambient = 16 + 6 * Math.sin((index / 107) * Math.PI);
+    return [level + ripple, 55 - chill + ripple / 2, ambient + ripple / 3];
+  });
+  return {startAt: new Date('2027-01-05T05:00:00Z'), intervalSec: 600, rows};
+}
+
+const SAMPLES = {
+  'Bakery oven': {
+    modelCode: 'PID480',
+    serial: 24100317,
+    values: stock('pid480-bakery-oven'),
+  },
+  'Spare, to clone onto': {
+    modelCode: 'PID480',
+    serial: 24100562,
+    values: {setpoint1: 60, modbusAddress: 2},
+  },
+  'Cold room': {
+    modelCode: 'FRG320',
+    serial: 23071144,
+    values: stock('frg320-cold-room'),
+  },
+  'Motor starter': {
+    modelCode: 'TMC720',
+    serial: 22030981,
+    values: stock('tmc720-star-delta-starter'),
+  },
+  'Tank, with a log': {
+    modelCode: 'DSP960',
+    serial: 25020436,
+    values: stock('dsp960-tank-level'),
+    log: tankLog(),
+  },
+};
+
+export const sampleDevices = Object.entries(SAMPLES).map(([use, sample]) => ({
+  name: `${use} (${sample.modelCode}, ${sample.serial})`,
+  create: () => new FakeInstrument(sample),
+}));
