@@ -1,0 +1,107 @@
+import {z} from 'zod';
+import {findModel} from '../catalogue';
+import {Failure, FailureCode} from '../constants/failures';
+import {firstCharacters, safeFileName} from '../utils/text';
+import {
+  BACKUP_FORMAT_VERSION,
+  MAX_NAME_LENGTH,
+  createBackup,
+  fitToModel,
+} from './backup';
+
+export const MAX_FILE_BYTES = 1024 * 1024;
+
+// The values are what matters: a file is not refused for a poor label.
+const labelsSchema = z.object({
+  name: z.string().trim().min(1).catch(null),
+  note: z.string().catch(''),
+  createdAt: z.iso
+    .datetime({offset: true})
+    .transform(text => new Date(text).toISOString())
+    .pipe(z.iso.datetime())
+    .catch(null),
+});
+
+export function backupToFile(backup) {
+  const content = {formatVersion: BACKUP_FORMAT_VERSION, ...backup};
+  return {
+    name: safeFileName(backup.name, 'json'),
+    mimeType: 'application/json',
+    text: `${JSON.stringify(content, null, 2)}\n`,
+  };
+}
+
+/** A new backup from a picked file, and how it was fitted to its model. */
+export function backupFromFile(file) {
+  const content = parseJson(file.text);
+  checkFormatVersion(content);
+  const model = modelOf(content);
+  checkValues(model, content.values);
+
+  const {values, ...adjustments} = fitToModel(model, content.values);
+  const {name, note, createdAt} = labelsSchema.parse(content);
+  const backup = createBackup({
+    model,
+    values,
+    name: firstCharacters(name || file.name || model.code, MAX_NAME_LENGTH),
+    note,
+  });
+  return {
+    backup: {...backup, createdAt: createdAt ?? backup.createdAt},
+    adjustments,
+  };
+}
+
+function parseJson(text) {
+  // Trimming also takes off a byte-order mark.
+  const json = text.trim();
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    const count = character => json.split(character).length - 1;
+    const isCutShort = json.startsWith('{') && count('{') > count('}');
+    const code = isCutShort
+      ? FailureCode.fileCutShort
+      : FailureCode.fileNotJson;
+    throw new Failure(code, {}, error);
+  }
+}
+
+function checkFormatVersion(content) {
+  const version = content?.formatVersion;
+  if (!Number.isInteger(version) || version < 1) {
+    throw new Failure(FailureCode.fileWithoutVersion);
+  }
+  if (version > BACKUP_FORMAT_VERSION) {
+    throw new Failure(FailureCode.fileTooNew, {version});
+  }
+}
+
+function modelOf({modelCode}) {
+  if (typeof modelCode !== 'string' || modelCode === '') {
+    throw new Failure(FailureCode.fileWithoutModel);
+  }
+  const model = findModel(modelCode);
+  if (!model) {
+    throw new Failure(FailureCode.fileModelUnsupported, {
+      modelCode: firstCharacters(modelCode, MAX_NAME_LENGTH),
+    });
+  }
+  return model;
+}
+
+function checkValues(model, values) {
+  const known = model.parameters.filter(({id}) => values?.[id] !== undefined);
+  if (known.length === 0) {
+    throw new Failure(FailureCode.fileWithoutValues, {modelCode: model.code});
+  }
+  const wrong = known.find(
+    ({id, scale}) =>
+      typeof values[id] !== 'number' ||
+      !Number.isFinite(values[id] * 10 ** scale),
+  );
+  if (wrong) {
+    const {id, code} = wrong;
+    throw new Failure(FailureCode.fileValueNotNumber, {id, code});
+  }
+}
