@@ -1,0 +1,33 @@
+import {createInstance} from 'i18next';
+import appEn from './app.en.json';
+import appIt from './app.it.json';
+import catalogueEn from './catalogue.en.json';
+import catalogueIt from './catalogue.it.json';
+import failuresEn from './failures.en.json';
+import failuresIt from './failures.it.json';
+
+export const translations = {
+  en: {...appEn, ...catalogueEn, ...failuresEn},
+  it: {...appIt, ...catalogueIt, ...failuresIt},
+};
+
+const DEFAULT_LANGUAGE = 'en';
+
+/** The first of the user's languages that the app speaks. */
+export function bestLanguage(preferred) {
+  return preferred.find(code => code in translations) ?? DEFAULT_LANGUAGE;
+}
+
+export function createI18n() {
+  const i18n = createInstance();
+  i18n.init({
+    lng: DEFAULT_LANGUAGE,
+    resources: {
+      en: {translation: translations.en},
+      it: {translation: translations.it},
+    },
+    initAsync: false,
+    interpolation: {escapeValue: false},
+  });
+  return i18n;
+}
