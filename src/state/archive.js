@@ -1,0 +1,93 @@
+import {atom} from 'jotai';
+import {createBackup, fitToModel} from '../archive/backup';
+import {
+  MAX_FILE_BYTES,
+  backupFromFile,
+  backupToFile,
+} from '../archive/backupFile';
+import {createBackupStore} from '../archive/backupStore';
+import {findModel} from '../catalogue';
+import {
+  Source,
+  fromArchive,
+  markBackedUp,
+} from '../configuration/workingConfiguration';
+import {asFailure} from '../constants/failures';
+import {configurationAtom} from './configuration';
+import {servicesAtom} from './services';
+
+const backupStoreAtom = atom(get =>
+  createBackupStore(get(servicesAtom).storage),
+);
+
+/** `{rows}`, or `{failure}` if the index cannot be read. Empty until loaded. */
+export const backupListAtom = atom({});
+
+export const loadBackupListAtom = atom(null, async (get, set) => {
+  try {
+    set(backupListAtom, {rows: await get(backupStoreAtom).list()});
+  } catch (error) {
+    set(backupListAtom, {failure: asFailure(error)});
+  }
+});
+
+export const addBackupAtom = atom(null, async (get, set, backup) => {
+  set(backupListAtom, {rows: await get(backupStoreAtom).save(backup)});
+});
+
+export const renameBackupAtom = atom(null, async (get, set, row, name) => {
+  set(backupListAtom, {rows: await get(backupStoreAtom).rename(row, name)});
+});
+
+export const deleteBackupAtom = atom(null, async (get, set, row) => {
+  set(backupListAtom, {rows: await get(backupStoreAtom).remove(row)});
+});
+
+export const rebuildIndexAtom = atom(null, async (get, set) => {
+  const {rows, damagedCount} = await get(backupStoreAtom).rebuildIndex();
+  set(backupListAtom, {rows});
+  return {foundCount: rows.length, damagedCount};
+});
+
+export const backUpConfigurationAtom = atom(null, async (get, set, labels) => {
+  const saved = get(configurationAtom);
+  const {model, values} = saved;
+  await set(addBackupAtom, createBackup({model, values, ...labels}));
+  set(configurationAtom, current =>
+    current === saved ? markBackedUp(current) : current,
+  );
+});
+
+/** Resolves the backup and its adjustments, or null if the user cancels. */
+export const importBackupAtom = atom(null, async (get, set) => {
+  const {files} = get(servicesAtom);
+  const file = await files.pickText({maxBytes: MAX_FILE_BYTES});
+  if (!file) {
+    return null;
+  }
+  const imported = backupFromFile(file);
+  await set(addBackupAtom, imported.backup);
+  return imported;
+});
+
+export const shareBackupAtom = atom(null, async (get, set, row) => {
+  const backup = await get(backupStoreAtom).load(row);
+  await get(servicesAtom).files.share(backupToFile(backup));
+});
+
+/** Resolves a backup as a configuration, and how it was fitted to its model. */
+export const readBackupAtom = atom(null, async (get, set, row) => {
+  const backup = await get(backupStoreAtom).load(row);
+  return asConfiguration(Source.file, backup);
+});
+
+export function readStock(stock) {
+  return asConfiguration(Source.stock, stock).configuration;
+}
+
+function asConfiguration(source, entry) {
+  const model = findModel(entry.modelCode);
+  const {values, ...adjustments} = fitToModel(model, entry.values);
+  const configuration = fromArchive({source, model, entry, values});
+  return {configuration, adjustments};
+}

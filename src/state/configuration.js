@@ -1,0 +1,25 @@
+import {atom} from 'jotai';
+import {Failure, FailureCode} from '../constants/failures';
+import {showFailureAtom} from './toasts';
+import {clearWriteRunAtom, isWriteUnderWayAtom} from './writeRun';
+
+/** The working configuration, or null. Screens change it through the atom below. */
+export const configurationAtom = atom(null);
+
+export const dirtyCountAtom = atom(
+  get => get(configurationAtom)?.dirty.size ?? 0,
+);
+
+/**
+ * Replaces the working configuration with `change(current)`, unless a write
+ * is under way. Returns whether it did.
+ */
+export const changeConfigurationAtom = atom(null, (get, set, change) => {
+  if (get(isWriteUnderWayAtom)) {
+    set(showFailureAtom, new Failure(FailureCode.writeUnderWay));
+    return false;
+  }
+  set(configurationAtom, change);
+  set(clearWriteRunAtom);
+  return true;
+});

@@ -1,0 +1,20 @@
+import {atom} from 'jotai';
+import Toast from 'react-native-toast-message';
+import {asFailure} from '../constants/failures';
+import {formatAtom} from './language';
+
+const FAILURE_TOAST_MS = 8000;
+
+export function showSuccess(text) {
+  Toast.show({type: 'success', text1: text});
+}
+
+export const showFailureAtom = atom(null, (get, set, error) => {
+  const {title, advice} = get(formatAtom).failure(asFailure(error));
+  Toast.show({
+    type: 'error',
+    text1: title,
+    text2: advice,
+    visibilityTime: FAILURE_TOAST_MS,
+  });
+});

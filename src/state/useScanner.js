@@ -1,0 +1,40 @@
+import {useAtomValue, useSetAtom} from 'jotai';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {canUseNfcAtom} from './phone';
+import {scanAtom} from './scan';
+import {servicesAtom} from './services';
+
+/**
+ * Listens for a device while `isInFront`, and hands each read to `onRead`.
+ * A phone whose NFC sheet covers the app listens once for each `start()`.
+ */
+export function useScanner(isInFront, onRead) {
+  const startsByItself = !useAtomValue(servicesAtom).radio.hasSystemSheet;
+  const canUseNfc = useAtomValue(canUseNfcAtom);
+  const scan = useSetAtom(scanAtom);
+  const [isStarted, setStarted] = useState(startsByItself);
+  const [isHandlingRead, setHandlingRead] = useState(false);
+  const isListening = isStarted && isInFront && canUseNfc && !isHandlingRead;
+
+  const onScanEnded = useEffectEvent(async (read, wasAborted) => {
+    const radioFailed = !read && !wasAborted;
+    setStarted(startsByItself && !radioFailed);
+    if (read && !wasAborted) {
+      setHandlingRead(true);
+      await onRead(read);
+      setHandlingRead(false);
+    }
+  });
+
+  useEffect(() => {
+    if (!isListening) {
+      return undefined;
+    }
+    const controller = new AbortController();
+    const {signal} = controller;
+    scan(signal).then(read => onScanEnded(read, signal.aborted));
+    return () => controller.abort();
+  }, [isListening, scan]);
+
+  return {needsStart: !isStarted, start: () => setStarted(true)};
+}

@@ -1,0 +1,35 @@
+import {useStore} from 'jotai';
+import {useEffect, useState} from 'react';
+import {languageAtom} from './language';
+import {loadLastReadAtom} from './lastRead';
+import {watchPhoneAtom} from './phone';
+import {i18nAtom} from './services';
+import {loadSettingsAtom} from './settings';
+import {showFailureAtom} from './toasts';
+import {loadUnfinishedWritesAtom} from './unfinishedWrites';
+
+const LOADS = [loadSettingsAtom, loadLastReadAtom, loadUnfinishedWritesAtom];
+
+/** Loads what the first screen needs, and says when it may be drawn. */
+export function useStartup() {
+  const store = useStore();
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    const stopWatchingLanguage = store.sub(languageAtom, () =>
+      store.get(i18nAtom).changeLanguage(store.get(languageAtom)),
+    );
+    const stopWatchingPhone = store.set(watchPhoneAtom);
+
+    const showFailure = failure => store.set(showFailureAtom, failure);
+    const loads = LOADS.map(load => store.set(load).catch(showFailure));
+    Promise.all(loads).then(() => setReady(true));
+
+    return () => {
+      stopWatchingLanguage();
+      stopWatchingPhone();
+    };
+  }, [store]);
+
+  return isReady;
+}
