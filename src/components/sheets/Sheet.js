@@ -1,0 +1,116 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {GAP, RADIUS} from '../../constants/theme';
+import {Strong} from '../common/Typography';
+
+function useBackButton(onBack) {
+  const goBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        goBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}
+
+/**
+ * A panel at the foot of the screen that stays above the keyboard. Its content
+ * scrolls and its `footer` does not. The back button dismisses it, and so does
+ * a tap outside, unless it `holdsInput` that a stray tap would lose.
+ */
+export default function Sheet({
+  title,
+  footer,
+  holdsInput,
+  onDismiss,
+  children,
+}) {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const titleRef = useRef(null);
+  const dismiss = () => onDismiss();
+
+  useBackButton(dismiss);
+  useEffect(() => {
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }, []);
+
+  const panel = {
+    backgroundColor: colors.surface,
+    borderColor: colors.glow,
+    marginTop: insets.top + GAP,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      onAccessibilityEscape={dismiss}
+      style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop}]}>
+      <Pressable
+        aria-hidden
+        focusable={false}
+        onPress={holdsInput ? Keyboard.dismiss : dismiss}
+        style={styles.outside}
+      />
+      <View role="dialog" aria-label={title} style={[styles.panel, panel]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          <View
+            ref={titleRef}
+            accessible
+            role="heading"
+            tabIndex={-1}
+            style={styles.heading}>
+            <Strong style={styles.title}>{title}</Strong>
+          </View>
+          {children}
+        </ScrollView>
+        <View style={[styles.footer, {borderColor: colors.outlineVariant}]}>
+          {footer}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  outside: {flex: 1},
+  panel: {
+    flexShrink: 1,
+    borderTopWidth: 4,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+  },
+  content: {padding: 16, gap: GAP},
+  heading: {outlineStyle: 'solid', outlineWidth: 0},
+  title: {fontSize: 21},
+  footer: {
+    paddingHorizontal: 16,
+    paddingVertical: GAP,
+    gap: 8,
+    borderTopWidth: 1,
+  },
+});

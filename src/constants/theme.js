@@ -1,0 +1,83 @@
+import {DefaultTheme} from '@react-navigation/native';
+import {Platform} from 'react-native';
+import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+
+export const TOUCH_TARGET = 48;
+export const RADIUS = 4;
+export const GAP = 12;
+export const MONOSPACE = Platform.select({ios: 'Menlo', default: 'monospace'});
+
+const AMBER = '#FFB930';
+const GRAPHITE = '#23292E';
+
+const onDarkPanels = {
+  onBezel: '#F4F6F6',
+  onBezelMuted: '#B0B9BF',
+  glow: AMBER,
+  onGlow: '#15191C',
+  glowFault: '#FF9C94',
+  backdrop: 'rgba(8, 9, 10, 0.6)',
+};
+
+function createTheme(base, colors) {
+  return {
+    ...base,
+    roundness: 1,
+    colors: {...base.colors, ...onDarkPanels, ...colors},
+  };
+}
+
+export const lightTheme = createTheme(MD3LightTheme, {
+  background: '#E2E5E3',
+  surface: '#FAFBFA',
+  surfaceVariant: '#D5DAD8',
+  onSurface: '#15191C',
+  onSurfaceVariant: '#48525A',
+  outline: '#6B767E',
+  outlineVariant: '#C3C9C8',
+  primary: GRAPHITE,
+  onPrimary: '#FFFFFF',
+  bezel: GRAPHITE,
+  readout: '#14181B',
+  warning: '#8A4B00',
+  warningContainer: '#FFEFCC',
+  success: '#17663A',
+  successContainer: '#DDF1E3',
+  error: '#A8201A',
+  errorContainer: '#FCE4E1',
+});
+
+export const darkTheme = createTheme(MD3DarkTheme, {
+  background: '#121517',
+  surface: '#22272B',
+  surfaceVariant: '#353C42',
+  onSurface: '#ECEFF0',
+  onSurfaceVariant: '#B0B9BF',
+  outline: '#87929A',
+  outlineVariant: '#3C444A',
+  primary: AMBER,
+  onPrimary: '#15191C',
+  bezel: '#1B1F22',
+  readout: '#08090A',
+  warning: AMBER,
+  warningContainer: '#3A2E12',
+  success: '#6FD69A',
+  successContainer: '#16321F',
+  error: '#FF9C94',
+  errorContainer: '#42201E',
+});
+
+export function navigationTheme({dark, colors}) {
+  return {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      primary: colors.glow,
+      background: colors.background,
+      card: colors.bezel,
+      text: colors.onBezel,
+      border: colors.bezel,
+      notification: colors.glow,
+    },
+  };
+}
