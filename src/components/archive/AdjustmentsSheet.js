@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../state/language';
+import {firstCharacters} from '../../utils/text';
+import ActionButton from '../common/ActionButton';
+import Notice from '../common/Notice';
+import Sheet from '../sheets/Sheet';
+
+// A file may hold any number of unknown ids, of any length.
+const MAX_LIST_LENGTH = 2000;
+
+function listOfIds(ids) {
+  const whole = ids.join(', ');
+  const shown = firstCharacters(whole, MAX_LIST_LENGTH);
+  return shown === whole ? whole : `${shown}…`;
+}
+
+/** Tells how a backup's values were fitted to its model. */
+export default function AdjustmentsSheet({
+  title,
+  dropped,
+  defaulted,
+  rounded,
+  close,
+}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const listOf = parameters => parameters.map(format.codeAndLabel).join(', ');
+  const kinds = [
+    {kind: 'dropped', count: dropped.length, list: listOfIds(dropped)},
+    {kind: 'rounded', count: rounded.length, list: listOf(rounded)},
+    {kind: 'defaulted', count: defaulted.length, list: listOf(defaulted)},
+  ];
+
+  return (
+    <Sheet
+      title={title}
+      footer={
+        <ActionButton kind="primary" label={t('common.ok')} onPress={close} />
+      }
+      onDismiss={close}>
+      {kinds
+        .filter(({count}) => count > 0)
+        .map(({kind, count, list}) => (
+          <Notice
+            key={kind}
+            title={t(`archive.adjusted.${kind}`, {count})}
+            message={list}
+          />
+        ))}
+    </Sheet>
+  );
+}

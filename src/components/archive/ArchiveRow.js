@@ -1,0 +1,67 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {useFormat} from '../../state/language';
+import Icon from '../common/Icon';
+import IconAction from '../common/IconAction';
+import PressableRow from '../common/PressableRow';
+import {Code, Muted, Strong} from '../common/Typography';
+
+/** A backup, or a stock configuration, which has no date, note or `onMore`. */
+function ArchiveRow({entry, onOpen, onMore}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const format = useFormat();
+  const {modelCode, createdAt, note} = entry;
+  const name = format.entryName(entry);
+  const detail = createdAt
+    ? format.dateTime(createdAt)
+    : t(`model.${modelCode}`);
+  const palette = {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+  };
+
+  return (
+    <View style={[styles.row, palette]}>
+      <PressableRow
+        label={[name, modelCode, detail, note].filter(Boolean).join(', ')}
+        onPress={() => onOpen(entry)}
+        style={styles.main}>
+        <View style={styles.words}>
+          <Strong style={styles.name}>{name}</Strong>
+          <Muted>
+            <Code style={styles.model}>{modelCode}</Code> · {detail}
+          </Muted>
+          {note ? <Muted numberOfLines={2}>{note}</Muted> : null}
+        </View>
+        {!onMore && (
+          <Icon name="chevron-forward" color={colors.onSurfaceVariant} />
+        )}
+      </PressableRow>
+      {onMore && (
+        <IconAction
+          icon="ellipsis-vertical"
+          label={t('archive.actionsFor', {name})}
+          onPress={() => onMore(entry)}
+        />
+      )}
+    </View>
+  );
+}
+
+export default memo(ArchiveRow);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: 6,
+    borderWidth: 1,
+  },
+  main: {flex: 1},
+  words: {flex: 1, gap: 2, paddingVertical: 2},
+  name: {fontSize: 17},
+  model: {fontSize: 14},
+});

@@ -1,0 +1,93 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {isChoice} from '../../memory/faults';
+import {storedDefault, storedRange} from '../../memory/values';
+import {useFormat} from '../../state/language';
+import ActionButton from '../common/ActionButton';
+import ButtonRow from '../common/ButtonRow';
+import Notice from '../common/Notice';
+import {Muted, Strong} from '../common/Typography';
+import Sheet from '../sheets/Sheet';
+
+function Fact({name, text}) {
+  return (
+    <View accessible style={styles.fact}>
+      <Muted>{name}</Muted>
+      <Strong>{text}</Strong>
+    </View>
+  );
+}
+
+/** What every editor has around its input. `draft` is undefined while invalid. */
+export default function EditorFrame({
+  parameter,
+  value,
+  fault,
+  draft,
+  onReset,
+  close,
+  children,
+}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {min, max} = storedRange(parameter);
+  const defaultValue = storedDefault(parameter);
+
+  const footer = (
+    <ButtonRow>
+      <ActionButton label={t('common.cancel')} onPress={close} />
+      <ActionButton
+        kind="primary"
+        label={t('editor.set')}
+        disabled={draft === undefined}
+        onPress={() => close(draft)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet
+      title={`${parameter.code} · ${format.label(parameter)}`}
+      footer={footer}
+      holdsInput={draft !== value}
+      onDismiss={close}>
+      <Muted style={styles.description}>{format.description(parameter)}</Muted>
+      {fault && (
+        <Notice
+          tone="error"
+          title={t(`integrity.reason.${fault.reason}`)}
+          message={t('editor.fault', {
+            value: format.value(parameter, fault.rawValue),
+          })}
+        />
+      )}
+      {children}
+      <View style={styles.facts}>
+        {!isChoice(parameter) && (
+          <Fact
+            name={t('editor.range')}
+            text={t('editor.fromTo', {
+              min: format.digits(parameter, min),
+              max: format.value(parameter, max),
+            })}
+          />
+        )}
+        <Fact
+          name={t('editor.default')}
+          text={format.value(parameter, defaultValue)}
+        />
+      </View>
+      <ActionButton
+        icon="refresh"
+        label={t('editor.reset')}
+        onPress={() => onReset(defaultValue)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: {fontSize: 15},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 32, rowGap: 8},
+  fact: {maxWidth: '100%'},
+});

@@ -1,0 +1,62 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Text, TouchableRipple, useTheme} from 'react-native-paper';
+import {RADIUS, TOUCH_TARGET} from '../../constants/theme';
+
+const HOLD_MS = 350;
+const REPEAT_MS = 70;
+
+export default function StepperKey({
+  symbol,
+  label,
+  repeats,
+  disabled,
+  onPress,
+}) {
+  const {colors} = useTheme();
+  const [isHeld, setHeld] = useState(false);
+  const press = useEffectEvent(onPress);
+
+  // A key that is disabled under the finger may never hear it lift.
+  if (isHeld && disabled) {
+    setHeld(false);
+  }
+
+  useEffect(() => {
+    if (!isHeld) {
+      return undefined;
+    }
+    const timer = setInterval(() => press(), REPEAT_MS);
+    return () => clearInterval(timer);
+  }, [isHeld]);
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      delayLongPress={HOLD_MS}
+      onPress={onPress}
+      onLongPress={repeats ? () => setHeld(true) : undefined}
+      onPressOut={() => setHeld(false)}
+      style={[
+        styles.key,
+        {backgroundColor: colors.surfaceVariant},
+        disabled && styles.disabled,
+      ]}>
+      <Text style={styles.symbol}>{symbol}</Text>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flex: 1,
+    minHeight: TOUCH_TARGET + 4,
+    borderRadius: RADIUS,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: {opacity: 0.4},
+  symbol: {fontSize: 28, fontWeight: '600', userSelect: 'none'},
+});

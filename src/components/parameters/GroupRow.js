@@ -1,0 +1,55 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {useFormat} from '../../state/language';
+import Badge from '../common/Badge';
+import Icon from '../common/Icon';
+import PressableRow from '../common/PressableRow';
+import {Strong} from '../common/Typography';
+
+function GroupRow({group, isOpen, editedCount, faultCount, onToggle}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const name = useFormat().label(group);
+  const edited =
+    editedCount > 0 && t('parameters.edited', {count: editedCount});
+  const faulty = faultCount > 0 && t('parameters.faulty', {count: faultCount});
+  const palette = {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+  };
+
+  return (
+    <View style={[styles.group, palette]}>
+      <PressableRow
+        label={[name, edited, faulty].filter(Boolean).join(', ')}
+        aria-expanded={isOpen}
+        onPress={() => onToggle(group)}>
+        <View style={styles.words}>
+          <Strong style={styles.name}>{name}</Strong>
+          {faulty && <Badge tone="error" icon="alert-circle" text={faulty} />}
+          {edited && <Badge tone="warning" icon="ellipse" text={edited} />}
+        </View>
+        <Icon
+          name={isOpen ? 'chevron-up' : 'chevron-down'}
+          color={colors.onSurfaceVariant}
+        />
+      </PressableRow>
+    </View>
+  );
+}
+
+export default memo(GroupRow);
+
+const styles = StyleSheet.create({
+  group: {marginTop: 6, borderWidth: 1},
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
+  name: {flexGrow: 1, maxWidth: '100%', fontSize: 17},
+});

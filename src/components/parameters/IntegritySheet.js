@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {GAP} from '../../constants/theme';
+import {useFormat} from '../../state/language';
+import ActionButton from '../common/ActionButton';
+import {Body, Muted, Strong} from '../common/Typography';
+import Sheet from '../sheets/Sheet';
+
+function FaultRow({parameter, fault}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const format = useFormat();
+  const read = format.value(parameter, fault.rawValue);
+  const proposed = format.value(parameter, fault.proposedValue);
+  return (
+    <View accessible style={[styles.row, {borderColor: colors.outlineVariant}]}>
+      <Strong>{format.codeAndLabel(parameter)}</Strong>
+      <Muted style={{color: colors.error}}>
+        {t(`integrity.reason.${fault.reason}`)}
+      </Muted>
+      <Body>{t('integrity.read', {value: read})}</Body>
+      <Body>{t('integrity.proposed', {value: proposed})}</Body>
+    </View>
+  );
+}
+
+/**
+ * Lists the uncorrected faults, and resolves true for "Correct all".
+ * `occasion` is why it is shown: 'found', 'write' or 'backup'.
+ */
+export default function IntegritySheet({configuration, occasion, close}) {
+  const {t} = useTranslation();
+  const {model, openFaults} = configuration;
+
+  const footer = (
+    <>
+      <ActionButton
+        kind="primary"
+        label={t('integrity.correctAll')}
+        onPress={() => close(true)}
+      />
+      <ActionButton label={t('integrity.keep')} onPress={close} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t('integrity.title', {count: openFaults.size})}
+      footer={footer}
+      onDismiss={close}>
+      <Body>{t(`integrity.occasion.${occasion}`)}</Body>
+      {Array.from(openFaults, ([id, fault]) => (
+        <FaultRow
+          key={id}
+          parameter={model.parameterById.get(id)}
+          fault={fault}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {borderTopWidth: 1, paddingTop: GAP, gap: 2},
+});

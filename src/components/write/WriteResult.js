@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {RADIUS} from '../../constants/theme';
+import {useFormat} from '../../state/language';
+import Icon from '../common/Icon';
+import Notice from '../common/Notice';
+import {Body, Muted, Title} from '../common/Typography';
+import {useAnnouncement} from '../common/useAnnouncement';
+
+export default function WriteResult({
+  device,
+  changedCount,
+  backedUp,
+  closeFailure,
+}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const format = useFormat();
+  useAnnouncement(t('write.complete'));
+
+  return (
+    <>
+      <View style={[styles.result, {backgroundColor: colors.successContainer}]}>
+        <Icon name="checkmark-circle" color={colors.success} size={60} />
+        <Title style={styles.centred}>{t('write.complete')}</Title>
+        <Body style={styles.centred}>
+          {t('write.changedOnDevice', {count: changedCount})}
+        </Body>
+        <Muted style={styles.centred}>
+          {format.modelAndSerial(device.model.code, device)}
+        </Muted>
+        {backedUp && (
+          <Muted style={styles.centred}>{t('write.backedUp')}</Muted>
+        )}
+      </View>
+      {closeFailure && (
+        <Notice
+          title={format.failure(closeFailure).title}
+          message={t('write.stillListed')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: {alignItems: 'center', gap: 4, padding: 16, borderRadius: RADIUS},
+  centred: {textAlign: 'center'},
+});

@@ -1,0 +1,43 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {navigationTheme} from '../constants/theme';
+import AboutScreen from '../screens/AboutScreen';
+import ModelsScreen from '../screens/ModelsScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import MainTabs from './MainTabs';
+
+const Root = createNativeStackNavigator();
+
+export default function RootStack() {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <NavigationContainer theme={navigationTheme(useTheme())}>
+      <Root.Navigator>
+        <Root.Screen
+          name="Main"
+          component={MainTabs}
+          options={{headerShown: false, title: t('common.back')}}
+        />
+        <Root.Group
+          screenOptions={({route}) => ({
+            title: t(`screen.${route.name}`),
+            headerBackButtonDisplayMode: 'minimal',
+            headerShadowVisible: false,
+            headerTitleStyle: {fontWeight: '700'},
+            contentStyle: {
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            },
+          })}>
+          <Root.Screen name="Settings" component={SettingsScreen} />
+          <Root.Screen name="Models" component={ModelsScreen} />
+          <Root.Screen name="About" component={AboutScreen} />
+        </Root.Group>
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

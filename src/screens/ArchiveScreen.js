@@ -1,0 +1,104 @@
+import {useAtomValue, useSetAtom} from 'jotai';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionList, StyleSheet, View} from 'react-native';
+import ArchiveRow from '../components/archive/ArchiveRow';
+import {useArchiveFlows} from '../components/archive/useArchiveFlows';
+import ActionButton from '../components/common/ActionButton';
+import EmptyState from '../components/common/EmptyState';
+import FailureNotice from '../components/common/FailureNotice';
+import {Title} from '../components/common/Typography';
+import {stockConfigurations} from '../catalogue';
+import {GAP} from '../constants/theme';
+import {backupListAtom, loadBackupListAtom} from '../state/archive';
+
+export default function ArchiveScreen() {
+  const {t} = useTranslation();
+  const flows = useArchiveFlows();
+  const {rows, failure} = useAtomValue(backupListAtom);
+  const loadList = useSetAtom(loadBackupListAtom);
+
+  useEffect(() => {
+    loadList();
+  }, [loadList]);
+
+  const backupsHeader = (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <Title>{t('archive.myBackups')}</Title>
+        <ActionButton
+          icon="add"
+          label={t('archive.import')}
+          onPress={flows.importFile}
+        />
+      </View>
+      {failure && (
+        <FailureNotice failure={failure}>
+          <ActionButton
+            kind="primary"
+            label={t('archive.rebuild')}
+            onPress={flows.rebuildIndex}
+          />
+          <ActionButton label={t('common.readAgain')} onPress={loadList} />
+        </FailureNotice>
+      )}
+      {rows?.length === 0 && (
+        <EmptyState
+          icon="file-tray-outline"
+          title={t('archive.empty.title')}
+          message={t('archive.empty.message')}
+        />
+      )}
+    </View>
+  );
+
+  const sections = [
+    {
+      key: 'backups',
+      header: backupsHeader,
+      data: rows ?? [],
+      onOpen: flows.openBackup,
+      onMore: flows.showActions,
+    },
+    {
+      key: 'stock',
+      header: <Title style={styles.stockTitle}>{t('archive.stock')}</Title>,
+      data: stockConfigurations,
+      onOpen: flows.openStock,
+    },
+  ];
+
+  // Drawing the stock rows first would move them under a finger.
+  if (!rows && !failure) {
+    return null;
+  }
+  return (
+    <SectionList
+      sections={sections}
+      renderSectionHeader={({section}) => section.header}
+      renderItem={({item, section}) => (
+        <ArchiveRow
+          entry={item}
+          onOpen={section.onOpen}
+          onMore={section.onMore}
+        />
+      )}
+      stickySectionHeadersEnabled={false}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: GAP},
+  header: {gap: GAP, paddingBottom: 4},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  stockTitle: {paddingTop: 24, paddingBottom: 4},
+});

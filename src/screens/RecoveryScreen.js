@@ -1,0 +1,48 @@
+import {useAtomValue} from 'jotai';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ActionButton from '../components/common/ActionButton';
+import EmptyState from '../components/common/EmptyState';
+import Page from '../components/common/Page';
+import {Muted} from '../components/common/Typography';
+import {sheetAtom} from '../state/sheet';
+
+export default function RecoveryScreen({error, onRecover}) {
+  const {t} = useTranslation();
+  const backgroundColor = useTheme().colors.background;
+  const marginTop = useSafeAreaInsets().top;
+  const sheet = useAtomValue(sheetAtom);
+
+  function recover() {
+    // An open sheet may be what failed.
+    sheet?.close();
+    onRecover();
+  }
+
+  return (
+    <View style={[styles.screen, {backgroundColor, marginTop}]}>
+      <Page>
+        <EmptyState
+          icon="construct-outline"
+          title={t('recovery.title')}
+          message={t('recovery.message')}>
+          <ActionButton
+            kind="primary"
+            label={t('recovery.action')}
+            onPress={recover}
+          />
+          <Muted selectable style={styles.detail}>
+            {String(error)}
+          </Muted>
+        </EmptyState>
+      </Page>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  detail: {textAlign: 'center'},
+});

@@ -1,0 +1,35 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useAtomValue} from 'jotai';
+import Page from '../components/common/Page';
+import NfcNotice from '../components/NfcNotice';
+import LastReadCard from '../components/scan/LastReadCard';
+import ScanStatusCard from '../components/scan/ScanStatusCard';
+import {useOpenRead} from '../components/scan/useOpenRead';
+import UnfinishedWrites from '../components/UnfinishedWrites';
+import {isSheetOpenAtom} from '../state/sheet';
+import {useScanner} from '../state/useScanner';
+
+function Scanner() {
+  const isFocused = useIsFocused();
+  const isSheetOpen = useAtomValue(isSheetOpenAtom);
+  const isInFront = isFocused && !isSheetOpen;
+  const {needsStart, start} = useScanner(isInFront, useOpenRead());
+  return (
+    <ScanStatusCard
+      isInFront={isInFront}
+      needsStart={needsStart}
+      onStart={start}
+    />
+  );
+}
+
+export default function ScanDeviceScreen() {
+  return (
+    <Page>
+      <NfcNotice />
+      <UnfinishedWrites />
+      <Scanner />
+      <LastReadCard />
+    </Page>
+  );
+}

@@ -1,0 +1,109 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useAtomValue} from 'jotai';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import EmptyState from '../components/common/EmptyState';
+import {SectionTitle} from '../components/common/Typography';
+import NfcNotice from '../components/NfcNotice';
+import NothingLoaded from '../components/NothingLoaded';
+import FaultsNotice from '../components/parameters/FaultsNotice';
+import UnfinishedWrites from '../components/UnfinishedWrites';
+import ChangeRow from '../components/write/ChangeRow';
+import ClonedUnits from '../components/write/ClonedUnits';
+import WriteButtons from '../components/write/WriteButtons';
+import WriteProgressCard from '../components/write/WriteProgressCard';
+import WriteSummary from '../components/write/WriteSummary';
+import {hasSomethingToWrite, listChanges} from '../configuration/coverage';
+import {GAP} from '../constants/theme';
+import {configurationAtom} from '../state/configuration';
+import {useWriteLifecycle} from '../state/useWriteLifecycle';
+import {
+  WritePhase,
+  isWriteUnderWayAtom,
+  writePhaseAtom,
+} from '../state/writeRun';
+
+function WriteTab({configuration}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const phase = useAtomValue(writePhaseAtom);
+  const isUnderWay = useAtomValue(isWriteUnderWayAtom);
+  const isComplete = phase === WritePhase.complete;
+  const changes = listChanges(configuration);
+
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({offset: 0, animated: false});
+  }, [phase]);
+
+  const header = (
+    <View style={styles.cards}>
+      <NfcNotice />
+      <WriteProgressCard />
+      <ClonedUnits />
+      <FaultsNotice count={configuration.openFaults.size} />
+      {!isComplete && <WriteSummary configuration={configuration} />}
+      {changes.length > 0 && (
+        <SectionTitle>
+          {t('write.changes', {count: changes.length})}
+        </SectionTitle>
+      )}
+      {!isComplete && !hasSomethingToWrite(configuration) && (
+        <EmptyState
+          icon="checkmark-done"
+          title={t('write.nothing.title')}
+          message={t('write.nothing.message')}
+        />
+      )}
+    </View>
+  );
+  const bar = {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+  };
+
+  return (
+    <>
+      <FlatList
+        ref={list}
+        data={changes}
+        keyExtractor={({parameter}) => parameter.id}
+        renderItem={({item}) => <ChangeRow {...item} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={isUnderWay ? null : UnfinishedWrites}
+        ListFooterComponentStyle={[styles.cards, styles.footer]}
+        contentContainerStyle={styles.content}
+      />
+      <View style={[styles.buttons, bar]}>
+        <WriteButtons configuration={configuration} />
+      </View>
+    </>
+  );
+}
+
+export default function WriteDeviceScreen() {
+  const {t} = useTranslation();
+  const configuration = useAtomValue(configurationAtom);
+  useWriteLifecycle(useIsFocused());
+
+  if (!configuration) {
+    return (
+      <NothingLoaded
+        icon="download-outline"
+        title={t('write.empty.title')}
+        message={t('write.empty.message')}>
+        <UnfinishedWrites />
+      </NothingLoaded>
+    );
+  }
+  return <WriteTab configuration={configuration} />;
+}
+
+const styles = StyleSheet.create({
+  content: {padding: GAP},
+  cards: {gap: GAP},
+  footer: {marginTop: GAP},
+  buttons: {padding: GAP, borderTopWidth: 1},
+});
