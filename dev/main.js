@@ -1,0 +1,17 @@
+import {createRoot} from 'react-dom/client';
+import BenchPanel from './bench/BenchPanel';
+import {createBench} from './bench/createBench';
+import {mountApp} from './mountApp';
+import {browserServices} from './standIns/browserServices';
+import {createFakeRadio} from './standIns/fakeRadio';
+
+// With ?ios in the address, scanning starts from a button, as on an iPhone.
+const hasSystemSheet = new URLSearchParams(location.search).has('ios');
+const radio = createFakeRadio({hasSystemSheet});
+
+window.bench = {touch: radio.touch, lift: radio.lift};
+
+createRoot(document.getElementById('workbench')).render(
+  <BenchPanel bench={createBench(radio)} />,
+);
+mountApp(document.getElementById('phone'), {...browserServices, radio});
