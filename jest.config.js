@@ -18,5 +18,11 @@ module.exports = {
         `node_modules/(?!${packagesShippedAsModules.join('|')})`,
       ],
     },
+    {
+      displayName: 'browser',
+      testMatch: ['<rootDir>/__tests__/browser/**/*.test.js'],
+      globalSetup: '<rootDir>/__tests__/browser/support/startPreview.mjs',
+      globalTeardown: '<rootDir>/__tests__/browser/support/stopPreview.mjs',
+    },
   ],
 };

@@ -1,0 +1,12 @@
+/** The same tag, with each reply arriving `milliseconds` after its command. */
+export function slowed(tag, milliseconds) {
+  return {
+    uid: tag.uid,
+    select: () => tag.select(),
+    async transceive(bytes) {
+      const reply = await tag.transceive(bytes);
+      await new Promise(resolve => setTimeout(resolve, milliseconds));
+      return reply;
+    },
+  };
+}
