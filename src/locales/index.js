@@ -5,10 +5,12 @@ import catalogueEn from './catalogue.en.json';
 import catalogueIt from './catalogue.it.json';
 import failuresEn from './failures.en.json';
 import failuresIt from './failures.it.json';
+import loggerEn from './logger.en.json';
+import loggerIt from './logger.it.json';
 
 export const translations = {
-  en: {...appEn, ...catalogueEn, ...failuresEn},
-  it: {...appIt, ...catalogueIt, ...failuresIt},
+  en: {...appEn, ...catalogueEn, ...failuresEn, ...loggerEn},
+  it: {...appIt, ...catalogueIt, ...failuresIt, ...loggerIt},
 };
 
 const DEFAULT_LANGUAGE = 'en';
