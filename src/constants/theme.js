@@ -10,6 +10,17 @@ export const MONOSPACE = Platform.select({ios: 'Menlo', default: 'monospace'});
 const AMBER = '#FFB930';
 const GRAPHITE = '#23292E';
 
+// The chart is a readout window, so it is dark in both modes.
+export const LINE_COLORS = {
+  amber: AMBER,
+  blue: '#5CC2FF',
+  green: '#6FD69A',
+  red: '#FF7A70',
+  violet: '#C9A2FF',
+  white: '#F4F6F6',
+};
+export const CHART_GRID = '#48525A';
+
 const onDarkPanels = {
   onBezel: '#F4F6F6',
   onBezelMuted: '#B0B9BF',

@@ -5,6 +5,7 @@ import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {navigationTheme} from '../constants/theme';
 import AboutScreen from '../screens/AboutScreen';
+import LoggerScreen from '../screens/LoggerScreen';
 import ModelsScreen from '../screens/ModelsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import MainTabs from './MainTabs';
@@ -33,6 +34,12 @@ export default function RootStack() {
               paddingRight: insets.right,
             },
           })}>
+          <Root.Screen
+            name="Logger"
+            component={LoggerScreen}
+            // From iOS 26 a swipe anywhere goes back, even one on the chart.
+            options={{fullScreenGestureEnabled: false}}
+          />
           <Root.Screen name="Settings" component={SettingsScreen} />
           <Root.Screen name="Models" component={ModelsScreen} />
           <Root.Screen name="About" component={AboutScreen} />

@@ -1,0 +1,57 @@
+import {Fragment} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Divider, useTheme} from 'react-native-paper';
+import Svg, {Line, Rect} from 'react-native-svg';
+import {GAP, RADIUS} from '../../constants/theme';
+import {useFormat} from '../../state/language';
+import Panel from '../common/Panel';
+import ToggleRow from '../common/ToggleRow';
+import {lineStyle} from './lineStyle';
+
+function LineSample({color, ...stroke}) {
+  const {colors} = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={52} height={28}>
+        <Rect width={52} height={28} rx={RADIUS} fill={colors.readout} />
+        <Line x1={6} y1={14} x2={46} y2={14} stroke={color} {...stroke} />
+      </Svg>
+    </View>
+  );
+}
+
+/** The chart's legend, with a switch for each channel. */
+export default function ChannelsPanel({log, prefs, onChange}) {
+  const format = useFormat();
+
+  function show(channel, isVisible) {
+    const others = prefs.channelsVisible.filter(each => each !== channel);
+    onChange({channelsVisible: isVisible ? [...others, channel] : others});
+  }
+
+  return (
+    <Panel flush>
+      {log.map(series => (
+        <Fragment key={series.channel}>
+          {series.channel > 0 && <Divider />}
+          <View style={styles.row}>
+            <LineSample {...lineStyle(prefs, series.channel)} />
+            <View style={styles.toggle}>
+              <ToggleRow
+                label={format.label(series)}
+                hint={series.unit}
+                value={prefs.channelsVisible.includes(series.channel)}
+                onChange={isVisible => show(series.channel, isVisible)}
+              />
+            </View>
+          </View>
+        </Fragment>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', paddingLeft: GAP},
+  toggle: {flex: 1},
+});
