@@ -9,14 +9,18 @@ import {
   fitToModel,
 } from './backup';
 
-export const MAX_FILE_BYTES = 1024 * 1024;
+export const MAX_FILE_BYTES = 1000 * 1000;
 
 // The values are what matters: a file is not refused for a poor label.
 const labelsSchema = z.object({
   name: z.string().trim().min(1).catch(null),
   note: z.string().catch(''),
-  createdAt: z.iso
-    .datetime({offset: true})
+  createdAt: z
+    .string()
+    .transform(text =>
+      text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+    )
+    .pipe(z.iso.datetime({offset: true, local: true}))
     .transform(text => new Date(text).toISOString())
     .pipe(z.iso.datetime())
     .catch(null),
