@@ -1,0 +1,167 @@
+import {screen} from '@testing-library/react-native';
+import {
+  button,
+  choose,
+  launchAndScan,
+  openEditor,
+  press,
+  queryRow,
+  readRow,
+  setValue,
+  toggle,
+  type,
+} from '../support/app';
+
+test('the header names the source', async () => {
+  await launchAndScan();
+
+  expect(screen.getByText('From device: Serial 24100317')).toBeVisible();
+});
+
+test('a group opens to rows with code, label and value', async () => {
+  await launchAndScan({values: {setpoint1: 180.5}});
+  expect(queryRow('SP1')).toBeNull();
+
+  await press('Setpoints');
+
+  expect(queryRow('SP1')).toHaveTextContent('SP1Setpoint 1180.5 °C');
+});
+
+test('a group counts its edited values', async () => {
+  await launchAndScan();
+
+  await setValue('SP1', '1');
+  await setValue('SP2', '2');
+
+  expect(button('Setpoints, 2 edited')).toBeVisible();
+});
+
+test('setting a value back to the original clears its dot', async () => {
+  await launchAndScan({values: {setpoint1: 180}});
+  await setValue('SP1', '200');
+
+  await setValue('SP1', '180');
+
+  expect(await readRow('SP1')).toBe('SP1, Setpoint 1, 180.0 °C');
+});
+
+test('a large value is shown with no grouping', async () => {
+  await launchAndScan(
+    {modelCode: 'TMC720', values: {time1: 12345.678}},
+    {languages: ['it']},
+  );
+
+  await type('Cerca', 't1');
+
+  expect(screen.getByText('12345,678 s')).toBeVisible();
+});
+
+describe('search', () => {
+  test.each(['pB', 'PROPORTIONAL', ' band prop '])(
+    '"%s" finds Pb and opens its group',
+    async query => {
+      await launchAndScan();
+
+      await type('Search', query);
+
+      expect(queryRow('Pb')).toBeVisible();
+      expect(queryRow('SP1')).toBeNull();
+    },
+  );
+
+  test.each(['luminosita', 'lumìnosità'])(
+    '"%s" matches whatever the accents',
+    async query => {
+      await launchAndScan({}, {languages: ['it']});
+
+      await type('Cerca', query);
+
+      expect(queryRow('bri')).toBeVisible();
+    },
+  );
+
+  test('says when nothing matches', async () => {
+    await launchAndScan();
+
+    await type('Search', '(.*');
+
+    expect(screen.getByText('No parameters match')).toBeVisible();
+  });
+
+  test('leaves the groups closed again once cleared', async () => {
+    await launchAndScan();
+    await type('Search', 'SP1');
+
+    await press('Clear');
+
+    expect(button('Setpoints')).toBeCollapsed();
+  });
+});
+
+describe('a parameter that depends on another', () => {
+  test('appears at once, with the value it kept while hidden', async () => {
+    await launchAndScan({values: {hysteresis: 2.5}});
+    await openEditor('CtrL');
+
+    await choose('On/off');
+    await press('Set');
+
+    expect(await readRow('HY')).toBe('HY, Hysteresis, 2.5 °C');
+  });
+
+  test('is hidden through a chain until its first link is on', async () => {
+    await launchAndScan({values: {coolingOutput: 0, coolingControl: 1}});
+    await type('Search', 'CPb');
+    expect(queryRow('CPb')).toBeNull();
+
+    await openEditor('CooL');
+    await toggle(/Cooling/);
+    await press('Set');
+
+    expect(await readRow('CPb')).toMatch(/30.0 °C$/);
+  });
+});
+
+test.each([
+  ['Revert all', 'SP1, Setpoint 1, 0.0 °C'],
+  ['Cancel', 'SP1, Setpoint 1, 200.0 °C, edited'],
+])('Revert all asks first, and "%s" leaves "%s"', async (answer, row) => {
+  await launchAndScan();
+  await setValue('SP1', '200');
+  await press('Revert all');
+
+  await press(answer);
+
+  expect(await readRow('SP1')).toBe(row);
+});
+
+describe('Close configuration', () => {
+  test('empties the tab', async () => {
+    await launchAndScan();
+
+    await press('Close configuration');
+
+    expect(screen.getByText('Scan a device or open a file')).toBeVisible();
+  });
+
+  test('asks first when edits are unsaved', async () => {
+    await launchAndScan();
+    await setValue('SP1', '200');
+
+    await press('Close configuration');
+
+    expect(screen.getByText('Unsaved edits')).toBeVisible();
+  });
+});
+
+test.each([
+  ['FRG320', 2],
+  ['TMC720', 0],
+])(
+  'a %s shows Green Mode %i times, as a badge and a group',
+  async (modelCode, count) => {
+    await launchAndScan({modelCode});
+
+    expect(screen.queryAllByText('Green Mode')).toHaveLength(count);
+  },
+);
