@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {outline} from '../../configuration/outline';
@@ -12,22 +12,7 @@ import ConfigurationCard from './ConfigurationCard';
 import FaultsNotice from './FaultsNotice';
 import GroupRow from './GroupRow';
 import ParameterRow from './ParameterRow';
-
-/** Groups start closed, and start open in the results of each search. */
-function useOpenGroups(query) {
-  const [toggled, setToggled] = useState({});
-  const toggle = useCallback(
-    group => {
-      const key = `${group.id} ${query}`;
-      setToggled(all => ({...all, [key]: !all[key]}));
-    },
-    [query],
-  );
-  const startsOpen = query !== '';
-  const isOpen = group =>
-    toggled[`${group.id} ${query}`] ? !startsOpen : startsOpen;
-  return {isOpen, toggle};
-}
+import {useOpenGroups} from './useOpenGroups';
 
 function ParameterList({configuration, query}) {
   const {t} = useTranslation();
@@ -41,6 +26,13 @@ function ParameterList({configuration, query}) {
     [model, format],
   );
   const items = outline(configuration, query ? search(query) : null, isOpen);
+
+  const list = useRef(null);
+  useEffect(() => {
+    if (query) {
+      list.current.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [query]);
 
   function renderItem({item: {group, parameter, ...heading}}) {
     return group ? (
@@ -62,6 +54,7 @@ function ParameterList({configuration, query}) {
     );
   }
 
+  // While searching, it makes way for the results, which the keyboard would hide.
   const header = (
     <View style={styles.header}>
       <ConfigurationCard
@@ -76,6 +69,7 @@ function ParameterList({configuration, query}) {
 
   return (
     <FlatList
+      ref={list}
       data={items}
       renderItem={renderItem}
       ListHeaderComponent={query ? null : header}
