@@ -52,6 +52,7 @@ export default function EditorFrame({
       holdsInput={draft !== value}
       onDismiss={close}>
       <Muted style={styles.description}>{format.description(parameter)}</Muted>
+      {children}
       {fault && (
         <Notice
           tone="error"
@@ -61,7 +62,6 @@ export default function EditorFrame({
           })}
         />
       )}
-      {children}
       <View style={styles.facts}>
         {!isChoice(parameter) && (
           <Fact
