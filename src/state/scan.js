@@ -63,6 +63,7 @@ export const scanAtom = atom(null, (get, set, signal) => {
     }
   }
 
+  set(scanStateAtom, {});
   // Resolved from inside the session, which takes a second to close on Android.
   return new Promise(resolve => {
     withPort(radio, signal, async port => {
