@@ -1,6 +1,6 @@
 // Draws mark.svg into both native projects. Run it from the project's root.
 import {readFileSync, writeFileSync} from 'node:fs';
-import {chromium} from 'playwright-core';
+import {launchChromium} from '../dev/launchChromium.js';
 
 const MARK = readFileSync('assets/mark.svg', 'utf8');
 const ANDROID = 'android/app/src/main/res';
@@ -62,9 +62,7 @@ async function main() {
     paths.filter(path => !path.includes('id="window"')),
   );
 
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
-  });
+  const browser = await launchChromium();
   const page = await browser.newPage();
   const square = `background: ${GRAPHITE};`;
   const rounded = `${square} border-radius: 12%; scale: 0.84;`;
