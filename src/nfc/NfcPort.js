@@ -49,7 +49,7 @@ export class NfcPort {
 
   async read(block, count = 1, onBlocksRead = () => {}) {
     const limit = Math.min(MAX_READ_BYTES, this.contact.maxReplyLength);
-    const blocksPerCommand = Math.floor(limit / BLOCK_SIZE);
+    const blocksPerCommand = Math.max(1, Math.floor(limit / BLOCK_SIZE));
     const bytes = new Uint8Array(count * BLOCK_SIZE);
 
     for (let done = 0; done < count; done += blocksPerCommand) {
@@ -75,7 +75,9 @@ export class NfcPort {
   async write(block, bytes, current = null) {
     const firstPage = firstPageOf(block);
     const lastPage = firstPage + PAGES_PER_BLOCK - 1;
-    if (!this.writableBlocks.includes(block) || lastPage > LAST_USER_PAGE) {
+    const isUserMemory =
+      firstPage >= FIRST_USER_PAGE && lastPage <= LAST_USER_PAGE;
+    if (!isUserMemory || !this.writableBlocks.includes(block)) {
       throw new Failure(FailureCode.notWritable);
     }
     for (let index = 0; index < PAGES_PER_BLOCK; index++) {
