@@ -2,7 +2,7 @@ import {fromByteArray, toByteArray} from 'base64-js';
 import {z} from 'zod';
 import {findModel} from '../catalogue';
 import {Failure, FailureCode} from '../constants/failures';
-import {BLOCK_SIZE, crcHolds} from '../memory/blocks';
+import {BLOCK_SIZE, blockOf, crcHolds, parameterArea} from '../memory/blocks';
 import {isValid} from '../memory/faults';
 import {removeStored, storedFormat, storedIds} from '../utils/storedFormat';
 import {replacedValues} from './writeRecord';
@@ -35,12 +35,27 @@ const format = storedFormat({
   writeFailure: FailureCode.recordNotStored,
 });
 
-function fitsItsModel({modelCode, changes}) {
-  const {parameterById} = findModel(modelCode);
+function changesFit(model, {changes}) {
   return Object.entries(changes).every(([id, {before, after}]) => {
-    const parameter = parameterById.get(id);
+    const parameter = model.parameterById.get(id);
     return parameter && isValid(parameter, before) && isValid(parameter, after);
   });
+}
+
+function blocksFit(model, {clone, blocks, changes}) {
+  const area = parameterArea(model);
+  const covered = model.parameters.filter(({id}) => clone || id in changes);
+  return (
+    [...blocks.keys()].every(block => area.includes(block)) &&
+    covered.every(parameter => blocks.has(blockOf(parameter)))
+  );
+}
+
+function isUsable(record, uid) {
+  const model = findModel(record.modelCode);
+  return (
+    record.uid === uid && changesFit(model, record) && blocksFit(model, record)
+  );
 }
 
 /**
@@ -50,7 +65,7 @@ function fitsItsModel({modelCode, changes}) {
 export function createRecordStore(storage, backUpReplaced) {
   async function find(uid) {
     const record = await format.read(storage, KEY_PREFIX + uid);
-    if (record && !fitsItsModel(record)) {
+    if (record && !isUsable(record, uid)) {
       throw new Failure(FailureCode.recordUnreadable);
     }
     return record;
