@@ -7,7 +7,8 @@ import {
   parametersIn,
   putCrc,
 } from '../memory/blocks';
-import {putValue} from '../memory/values';
+import {isValid} from '../memory/faults';
+import {getValue, putValue} from '../memory/values';
 
 /**
  * The blocks that a write of `values` must leave on a device that now holds
@@ -32,7 +33,11 @@ export function planWrite({model, values}, image, record) {
       return [];
     }
     const base = current ?? recorded;
-    if (!base && covered.length < parameters.length) {
+    // The new CRC will vouch for the neighbours too.
+    const neighboursAreSound = parameters
+      .filter(parameter => !covered.includes(parameter))
+      .every(each => base && isValid(each, getValue(base, each)));
+    if (!neighboursAreSound) {
       throw new Failure(FailureCode.rescanNeeded);
     }
 
