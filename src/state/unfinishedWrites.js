@@ -1,13 +1,13 @@
 import {atom} from 'jotai';
 import {createBackup} from '../archive/backup';
-import {FailureCode, asFailure} from '../constants/failures';
+import {Failure, FailureCode, asFailure} from '../constants/failures';
 import {withoutRecord} from '../device/deviceConfiguration';
 import {createRecordStore} from '../device/recordStore';
 import {addBackupAtom} from './archive';
 import {changeConfigurationAtom, configurationAtom} from './configuration';
 import {formatAtom} from './language';
 import {servicesAtom} from './services';
-import {NO_WRITE, writeRunAtom} from './writeRun';
+import {NO_WRITE, isWriteUnderWayAtom, writeRunAtom} from './writeRun';
 
 export function recordStore(get, set) {
   function backUpReplaced({id, uid, serial, model, values}) {
@@ -46,11 +46,16 @@ export const noteRecordAtom = atom(null, (get, set, uid, record) => {
 });
 
 export const dismissRecordAtom = atom(null, async (get, set, record) => {
-  await recordStore(get, set).close(record);
-  set(noteRecordAtom, record.uid, null);
-  if (get(writeRunAtom).uid === record.uid) {
+  // A paused write may have started again behind the confirmation.
+  if (get(isWriteUnderWayAtom)) {
+    throw new Failure(FailureCode.writeUnderWay);
+  }
+  const {uid, awaitedUid} = get(writeRunAtom);
+  if (record.uid === uid || record.uid === awaitedUid) {
     set(writeRunAtom, NO_WRITE);
   }
+  await recordStore(get, set).close(record);
+  set(noteRecordAtom, record.uid, null);
   if (get(configurationAtom)?.device?.uid === record.uid) {
     set(changeConfigurationAtom, withoutRecord);
   }
