@@ -19,13 +19,23 @@ export const WRITE_STEPS = [
 
 /**
  * One attempt at a job (see `writeJob`) on the tag in contact. It resolves
- * only once the device has shown that it holds every value.
+ * only once the device has shown that it holds every value. The changes in
+ * `earlierTargets`, from attempts that were cut short, count with its own.
  *
- * `listener.onStep(step)`      a step begins
- * `listener.onRecord(record)`  the record is stored: the device may now change
- * `listener.onBlock(fraction)` one more block is written
+ * The listener hears:
+ *
+ * `onStep(step)`               a step begins
+ * `onRecord(record, targets)`  the record is stored: the device may now change
+ * `onBlock(fraction, block)`   one more block is written
  */
-export async function writeDevice({port, uid, job, records, listener}) {
+export async function writeDevice({
+  port,
+  uid,
+  job,
+  records,
+  listener,
+  earlierTargets = [],
+}) {
   listener.onStep('identify');
   const header = await port.read(HEADER_BLOCK);
   checkIdentity(job, uid, decodeHeader(header));
@@ -44,13 +54,13 @@ export async function writeDevice({port, uid, job, records, listener}) {
   if (pending.length > 0) {
     listener.onStep('record');
     await records.save(record);
-    listener.onRecord(record);
+    listener.onRecord(record, targets);
 
     listener.onStep('write');
     port.allowWrites(parameterArea(job.model));
     for (const [index, {block, bytes, current}] of pending.entries()) {
       await port.write(block, bytes, current);
-      listener.onBlock((index + 1) / pending.length);
+      listener.onBlock((index + 1) / pending.length, block);
     }
 
     listener.onStep('verify');
@@ -63,7 +73,8 @@ export async function writeDevice({port, uid, job, records, listener}) {
   const closing = await records
     .close(record)
     .catch(error => ({closeFailure: asFailure(error)}));
-  return {device, changedCount: countChanged(record, targets), ...closing};
+  const changedCount = countChanged(record, [...earlierTargets, ...targets]);
+  return {device, changedCount, ...closing};
 }
 
 function checkIdentity({model, clone, source}, uid, {modelCode, serial}) {

@@ -62,10 +62,11 @@ export function countChanged(record, targets) {
   const overall = Object.entries(record.changes)
     .filter(([, {before, after, wasFaulty}]) => before !== after || wasFaulty)
     .map(([id]) => id);
-  const inThisTouch = transitions(targets)
+  // Going back changes values too, though its `before` equals its `after`.
+  const planned = transitions(targets)
     .filter(({held, after}) => held !== after)
     .map(({parameter}) => parameter.id);
-  return new Set([...overall, ...inThisTouch]).size;
+  return new Set([...overall, ...planned]).size;
 }
 
 /** The values that a clone replaces, or null if they are not worth a backup. */

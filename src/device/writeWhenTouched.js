@@ -28,10 +28,21 @@ export async function writeWhenTouched({
     wait = {prompt: prompts.again, newTouch: false};
   });
 
+  let earlierTargets = [];
+  function onRecord(record, targets) {
+    earlierTargets = [...earlierTargets, ...targets];
+    listener.onRecord(record, targets);
+  }
+
+  const finishedBlocks = new Set();
   let fruitlessAttempts = 0;
-  function onBlock(fraction) {
-    fruitlessAttempts = 0;
-    listener.onBlock(fraction);
+  function onBlock(fraction, block) {
+    // A worn block is sent at every attempt, and that is no progress.
+    if (!finishedBlocks.has(block)) {
+      finishedBlocks.add(block);
+      fruitlessAttempts = 0;
+    }
+    listener.onBlock(fraction, block);
   }
 
   for (;;) {
@@ -53,7 +64,8 @@ export async function writeWhenTouched({
         uid,
         job,
         records,
-        listener: {...listener, onBlock},
+        listener: {...listener, onRecord, onBlock},
+        earlierTargets,
       });
     } catch (failure) {
       const givesUp = fruitlessAttempts === MAX_FRUITLESS_ATTEMPTS;
