@@ -9,7 +9,7 @@ import {findFaults} from '../memory/faults';
  * source     a Source
  * device     the read it came from, or null
  * entry      the backup or stock configuration it came from, or null
- * original   {id: value} as loaded
+ * original   {id: value} as loaded, or as an unfinished write found them
  * faults     the faults found on loading, by parameter id
  * edits      {id: value} that differ from the original or correct a fault
  * unsettled  {id: {before, after}} of the device's unfinished write
@@ -91,6 +91,11 @@ export function revertAll(configuration) {
 
 export function setClone(configuration, clone) {
   return revise(configuration, {clone});
+}
+
+export function setOriginal(configuration, values) {
+  const original = {...configuration.original, ...values};
+  return revise(configuration, {original});
 }
 
 export function setUnsettled(configuration, unsettled) {

@@ -1,11 +1,13 @@
 import {
   fromDevice,
   setClone,
+  setOriginal,
   setUnsettled,
   setValues,
 } from '../configuration/workingConfiguration';
 import {blockAt, failingBlocks, parameterArea} from '../memory/blocks';
 import {inspectImage} from '../memory/faults';
+import {valuesById} from '../memory/values';
 
 // The ways from a device read to a working configuration.
 
@@ -47,6 +49,23 @@ export function configurationToFinish(device, record) {
 
 export function configurationToGoBack(device, record) {
   return resumed(device, record, 'before');
+}
+
+/**
+ * The working copy once a write of `targets` to its device has a record. The
+ * record's parameters become dirty, so they take the values that the write
+ * found and planned: those of the scan would undo a keypad change made since.
+ */
+export function withRecord(configuration, {changes}, targets) {
+  const planned = targets
+    .flatMap(target => target.parameters)
+    .filter(({id}) => id in changes);
+  const wereValid = planned.filter(({id}) => !changes[id].wasFaulty);
+  const before = valuesById(wereValid, ({id}) => changes[id].before);
+  const after = valuesById(planned, ({id}) => changes[id].after);
+
+  const updated = setValues(setOriginal(configuration, before), after);
+  return setClone(setUnsettled(updated, changes), configuration.clone);
 }
 
 /**

@@ -1,8 +1,8 @@
 import {atom} from 'jotai';
 import {wouldSealInAFault, writeJob} from '../configuration/coverage';
-import {setClone, setUnsettled} from '../configuration/workingConfiguration';
+import {setClone} from '../configuration/workingConfiguration';
 import {FailureCode, asFailure, isBrokenContact} from '../constants/failures';
-import {configurationAsRead} from '../device/deviceConfiguration';
+import {configurationAsRead, withRecord} from '../device/deviceConfiguration';
 import {writeWhenTouched} from '../device/writeWhenTouched';
 import {withPort} from '../nfc/withPort';
 import {configurationAtom} from './configuration';
@@ -57,11 +57,11 @@ function progressListener(get, set, port) {
         t('write.percent', {percent: Math.round(fraction * 100)}),
       );
     },
-    onRecord(record) {
+    onRecord(record, targets) {
       set(noteRecordAtom, record.uid, record);
       const configuration = get(configurationAtom);
       if (configuration.device?.uid === record.uid) {
-        set(configurationAtom, setUnsettled(configuration, record.changes));
+        set(configurationAtom, withRecord(configuration, record, targets));
       }
     },
   };
