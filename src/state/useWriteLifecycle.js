@@ -1,4 +1,4 @@
-import {useAtomValue, useSetAtom} from 'jotai';
+import {useAtomValue, useSetAtom, useStore} from 'jotai';
 import {useEffect} from 'react';
 import {canUseNfcAtom} from './phone';
 import {abortWriteAtom, cancelWriteAtom, startWriteAtom} from './write';
@@ -9,21 +9,31 @@ import {WritePhase, writePhaseAtom} from './writeRun';
  * the phone interrupted waits for its device again as soon as it can.
  */
 export function useWriteLifecycle(isInFront) {
+  const store = useStore();
   const canUseNfc = useAtomValue(canUseNfcAtom);
   const isPaused = useAtomValue(writePhaseAtom) === WritePhase.paused;
   const start = useSetAtom(startWriteAtom);
   const abort = useSetAtom(abortWriteAtom);
   const cancel = useSetAtom(cancelWriteAtom);
 
+  // Straight from the store: commands would go on being sent until a redraw.
+  useEffect(
+    () =>
+      store.sub(canUseNfcAtom, () => {
+        if (!store.get(canUseNfcAtom)) {
+          abort();
+        }
+      }),
+    [store, abort],
+  );
+
   useEffect(() => {
     if (!isInFront) {
       cancel();
-    } else if (!canUseNfc) {
-      abort();
-    } else if (isPaused) {
+    } else if (isPaused && canUseNfc) {
       start();
     }
-  }, [isInFront, canUseNfc, isPaused, start, abort, cancel]);
+  }, [isInFront, canUseNfc, isPaused, start, cancel]);
 
   useEffect(() => () => cancel(), [cancel]);
 }
