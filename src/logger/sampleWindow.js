@@ -4,6 +4,10 @@ import {timeOfSample} from './sampleTimes';
 // Both keep their fractions, so that the small steps of a slow gesture add up.
 
 const FEWEST_SAMPLES = 6;
+const HOUR_MS = 60 * 60 * 1000;
+const RANGE_HOURS = {hour: 1, sixHours: 6, day: 24, week: 7 * 24};
+
+export const RANGES = ['all', ...Object.keys(RANGE_HOURS)];
 
 const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
@@ -11,15 +15,15 @@ function placed(start, size, total) {
   return {start: clamp(start, 0, total - size), size, total};
 }
 
-export function wholeLog({samples}) {
-  return placed(0, samples.length, samples.length);
-}
-
-/** The samples taken at `moment` or later, which may be none. */
-export function windowSince(series, moment) {
+/** One of RANGES, counted back from the scan. It may hold no samples. */
+export function windowOfRange(series, range, readAt) {
   const total = series.samples.length;
+  if (range === 'all') {
+    return placed(0, total, total);
+  }
+  const since = Date.parse(readAt) - RANGE_HOURS[range] * HOUR_MS;
   const size = series.samples.filter(
-    (_, index) => timeOfSample(series, index) >= moment,
+    (_, index) => timeOfSample(series, index).getTime() >= since,
   ).length;
   return placed(total - size, size, total);
 }

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GAP} from '../../constants/theme';
 import {periodText} from '../../logger/chartText';
@@ -6,17 +5,13 @@ import {useFormat} from '../../state/language';
 import Panel from '../common/Panel';
 import {Muted} from '../common/Typography';
 import {useAnnouncement} from '../common/useAnnouncement';
-import StepperKey from '../editor/StepperKey';
 import ChartArea from './ChartArea';
-import ChoiceRow from './ChoiceRow';
-import {RANGES, useChartWindow} from './useChartWindow';
+import MoveKeys from './MoveKeys';
+import RangeRow from './RangeRow';
+import {useChartWindow} from './useChartWindow';
 
-const ZOOM_STEP = 2;
-const PAN_STEP = 0.5;
-
-/** The chart, with its time range above and keys for its gestures below. */
+/** It renders at each step of a drag, so its parts are memoised. */
 export default function ChartPanel({log, readAt, prefs}) {
-  const {t} = useTranslation();
   const format = useFormat();
   const {range, slice, moves, pickRange, pan, zoom} = useChartWindow(
     log[0],
@@ -25,27 +20,9 @@ export default function ChartPanel({log, readAt, prefs}) {
   const period = slice.count > 0 ? periodText(log[0], slice, format) : null;
   useAnnouncement(period);
 
-  const moveKey = (move, symbol, onPress) => (
-    <StepperKey
-      symbol={symbol}
-      label={t(`logger.move.${move}`)}
-      disabled={!moves[move]}
-      onPress={onPress}
-    />
-  );
-
   return (
     <Panel flush>
-      <ChoiceRow
-        label={t('logger.range')}
-        hint={t('logger.rangeHint', {time: format.dateTime(readAt)})}
-        choices={RANGES.map(value => ({
-          value,
-          label: t(`logger.ranges.${value}`),
-        }))}
-        value={range}
-        onChange={pickRange}
-      />
+      <RangeRow range={range} readAt={readAt} onChange={pickRange} />
       <ChartArea log={log} prefs={prefs} {...slice} onPan={pan} onZoom={zoom} />
       <View style={styles.foot}>
         {period && (
@@ -53,12 +30,7 @@ export default function ChartPanel({log, readAt, prefs}) {
             {period}
           </Muted>
         )}
-        <View style={styles.keys}>
-          {moveKey('earlier', '‹', () => pan(-PAN_STEP))}
-          {moveKey('zoomOut', '−', () => zoom(1 / ZOOM_STEP))}
-          {moveKey('zoomIn', '+', () => zoom(ZOOM_STEP))}
-          {moveKey('later', '›', () => pan(PAN_STEP))}
-        </View>
+        <MoveKeys {...moves} onPan={pan} onZoom={zoom} />
       </View>
     </Panel>
   );
@@ -67,5 +39,4 @@ export default function ChartPanel({log, readAt, prefs}) {
 const styles = StyleSheet.create({
   foot: {padding: GAP, paddingTop: 8, gap: 8},
   period: {textAlign: 'center', fontVariant: ['tabular-nums']},
-  keys: {flexDirection: 'row', gap: 8},
 });

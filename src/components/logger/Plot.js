@@ -59,7 +59,7 @@ export default function Plot({visible, prefs, slice, width}) {
       <LineChart
         // chart-kit updates its y labels a frame late, and not at all if it is
         // drawn again within that frame. So a new axis gets a new chart.
-        key={`${yDomain.min} ${yDomain.max} ${prefs.yMode}`}
+        key={`${yDomain.min} ${yDomain.max} ${prefs.yMode} ${width}`}
         accessibilityLabel={chartSummary(visible, slice, format)}
         width={width - 2 * INSET}
         height={PLOT_HEIGHT}

@@ -1,48 +1,37 @@
-import {useCallback, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {
   panned,
   possibleMoves,
   sliceOf,
-  wholeLog,
-  windowSince,
+  windowOfRange,
   zoomed,
 } from '../../logger/sampleWindow';
-
-const HOUR_MS = 60 * 60 * 1000;
-const HOURS_BEFORE_READ = {hour: 1, sixHours: 6, day: 24, week: 7 * 24};
-
-export const RANGES = ['all', ...Object.keys(HOURS_BEFORE_READ)];
 
 function movedTo(sampleWindow) {
   const isWhole = !possibleMoves(sampleWindow).zoomOut;
   return {range: isWhole ? 'all' : null, sampleWindow};
 }
 
-/** The samples in view, and which of RANGES they are: null once moved by hand. */
+/** The samples in view, and their time range: null once moved by hand. */
 export function useChartWindow(series, readAt) {
-  const [view, setView] = useState(() => movedTo(wholeLog(series)));
+  const [view, setView] = useState(() => movedTo(windowOfRange(series, 'all')));
 
-  function windowOf(range) {
-    if (range === 'all') {
-      return wholeLog(series);
-    }
-    const since = Date.parse(readAt) - HOURS_BEFORE_READ[range] * HOUR_MS;
-    return windowSince(series, new Date(since));
-  }
-
-  const pan = useCallback(fraction => {
-    setView(({sampleWindow}) => movedTo(panned(sampleWindow, fraction)));
-  }, []);
-  const zoom = useCallback((factor, focus) => {
-    setView(({sampleWindow}) => movedTo(zoomed(sampleWindow, factor, focus)));
-  }, []);
+  const actions = useMemo(
+    () => ({
+      pickRange: range =>
+        setView({range, sampleWindow: windowOfRange(series, range, readAt)}),
+      pan: fraction =>
+        setView(now => movedTo(panned(now.sampleWindow, fraction))),
+      zoom: (factor, focus) =>
+        setView(now => movedTo(zoomed(now.sampleWindow, factor, focus))),
+    }),
+    [series, readAt],
+  );
 
   return {
     range: view.range,
     slice: sliceOf(view.sampleWindow),
     moves: possibleMoves(view.sampleWindow),
-    pickRange: range => setView({range, sampleWindow: windowOf(range)}),
-    pan,
-    zoom,
+    ...actions,
   };
 }
