@@ -8,7 +8,7 @@ import {
   configurationAtom,
 } from '../../../src/state/configuration';
 import {nfcStatusAtom} from '../../../src/state/phone';
-import {scanAtom} from '../../../src/state/scan';
+import {scanAtom, scanStateAtom} from '../../../src/state/scan';
 import {createAppStore} from '../../../src/state/services';
 import {
   dismissRecordAtom,
@@ -65,10 +65,14 @@ export class Phone {
 
   /** `resume(device, record)` is the answer if the device has an unfinished write. */
   async scan(tag, resume) {
-    this.radio.touch(tag);
-    const {signal} = new AbortController();
-    const {device, record} = await this.store.set(scanAtom, signal);
-    this.radio.lift();
+    const scanning = this.store.set(scanAtom, new AbortController().signal);
+    await this.touch(tag);
+    // A scan that fails listens on, so awaiting it would hang the test.
+    const {failure} = this.store.get(scanStateAtom);
+    if (failure) {
+      throw failure;
+    }
+    const {device, record} = await scanning;
     this.change(() =>
       record ? resume(device, record) : configurationAsRead(device),
     );
