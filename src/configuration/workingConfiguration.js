@@ -4,7 +4,7 @@ import {findFaults} from '../memory/faults';
 /*
  * The working configuration is immutable, and its values are stored integers.
  *
- * id         new for each loading, and kept through edits
+ * id         new for each loading, and kept through edits and writes
  * model      its model, from the catalogue
  * source     a Source
  * device     the read it came from, or null

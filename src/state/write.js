@@ -29,11 +29,13 @@ const updateRunAtom = atom(null, (get, set, changes) => {
   set(writeRunAtom, {...get(writeRunAtom), ...changes});
 });
 
+export function isInterruption(failure) {
+  return isBrokenContact(failure) || failure.code === FailureCode.cancelled;
+}
+
 export function writeFailureWords(format, failure) {
   const words = format.failure(failure);
-  const isInterruption =
-    isBrokenContact(failure) || failure.code === FailureCode.cancelled;
-  return isInterruption
+  return isInterruption(failure)
     ? {...words, title: format.t('write.prompt.again')}
     : words;
 }
@@ -76,7 +78,12 @@ const completeAtom = atom(null, (get, set, job, result) => {
     const run = get(cloneRunAtom) ?? {sourceUid: job.source?.uid, done: []};
     set(cloneRunAtom, {...run, done: [...run.done, device]});
   }
-  set(configurationAtom, setClone(configurationAsRead(device), job.clone));
+  // With the same id, Parameters keeps its search and its open groups.
+  const {id} = get(configurationAtom);
+  set(configurationAtom, {
+    ...setClone(configurationAsRead(device), job.clone),
+    id,
+  });
   set(updateRunAtom, {phase: WritePhase.complete, awaitedUid: null, result});
   set(playSoundAtom, 'writeComplete');
 });

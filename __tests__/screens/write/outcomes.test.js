@@ -158,6 +158,7 @@ describe('lost contact', () => {
     await loseContactAtOnce(app);
 
     expect(button('Retry')).toBeEnabled();
+    expect(text(/has stopped waiting/)).toBeVisible();
     expect(app.radio.isListening()).toBe(false);
   });
 });

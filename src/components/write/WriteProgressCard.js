@@ -1,6 +1,7 @@
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {isInterruption} from '../../state/write';
 import {WritePhase, cloneRunAtom, writeRunAtom} from '../../state/writeRun';
 import Notice from '../common/Notice';
 import Panel from '../common/Panel';
@@ -58,6 +59,9 @@ export default function WriteProgressCard() {
       {isWaiting && run.ignoredUid && <IgnoredDevice {...run} />}
       {failure && (
         <WriteFailure failure={failure} uid={run.uid ?? run.awaitedUid} />
+      )}
+      {phase === WritePhase.failed && isInterruption(failure) && (
+        <Body>{t('write.notWaiting')}</Body>
       )}
       {run.result && <WriteResult {...run.result} />}
       <StepList phase={phase} step={run.step} />
