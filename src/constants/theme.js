@@ -1,5 +1,5 @@
 import {DefaultTheme} from '@react-navigation/native';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 
 export const TOUCH_TARGET = 48;
@@ -35,6 +35,16 @@ function createTheme(base, colors) {
     ...base,
     roundness: 1,
     colors: {...base.colors, ...onDarkPanels, ...colors},
+    // The colours that every row and text has, ready-made as styles.
+    paint: StyleSheet.create({
+      ink: {color: colors.onSurface},
+      mutedInk: {color: colors.onSurfaceVariant},
+      card: {
+        backgroundColor: colors.surface,
+        borderColor: colors.outlineVariant,
+      },
+      readout: {backgroundColor: colors.readout, color: AMBER},
+    }),
   };
 }
 

@@ -48,11 +48,13 @@ function DirtyCount() {
   );
 }
 
+const settingsButton = <SettingsButton />;
+
 function tabOptions(name, title) {
   return {
     title,
     tabBarAccessibilityLabel: title,
-    headerRight: () => <SettingsButton />,
+    headerRight: () => settingsButton,
     tabBarIcon: ({focused, color}) => (
       <View style={styles.icon}>
         <Icon
@@ -87,7 +89,12 @@ export default function MainTabs() {
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       })}>
       <Tabs.Screen name="Scan" component={ScanDeviceScreen} />
-      <Tabs.Screen name="Parameters" component={ParametersScreen} />
+      <Tabs.Screen
+        name="Parameters"
+        component={ParametersScreen}
+        // Ready for the moment that a scan ends.
+        options={{lazy: false}}
+      />
       <Tabs.Screen name="Write" component={WriteDeviceScreen} />
       <Tabs.Screen name="Archive" component={ArchiveScreen} />
     </Tabs.Navigator>

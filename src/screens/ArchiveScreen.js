@@ -77,13 +77,10 @@ export default function ArchiveScreen() {
       sections={sections}
       renderSectionHeader={({section}) => section.header}
       renderItem={({item, section}) => (
-        <ArchiveRow
-          entry={item}
-          onOpen={section.onOpen}
-          onMore={section.onMore}
-        />
+        <ArchiveRow {...item} onOpen={section.onOpen} onMore={section.onMore} />
       )}
       stickySectionHeadersEnabled={false}
+      maxToRenderPerBatch={6}
       windowSize={5}
       contentContainerStyle={styles.content}
     />

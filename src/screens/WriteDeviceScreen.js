@@ -27,7 +27,7 @@ import {
 
 function WriteTab({configuration}) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {paint} = useTheme();
   const phase = useAtomValue(writePhaseAtom);
   const isUnderWay = useAtomValue(isWriteUnderWayAtom);
   const isComplete = phase === WritePhase.complete;
@@ -35,7 +35,9 @@ function WriteTab({configuration}) {
 
   const list = useRef(null);
   useEffect(() => {
-    list.current.scrollToOffset({offset: 0, animated: false});
+    if (phase !== WritePhase.idle) {
+      list.current.scrollToOffset({offset: 0, animated: false});
+    }
   }, [phase]);
 
   const header = (
@@ -59,10 +61,6 @@ function WriteTab({configuration}) {
       )}
     </View>
   );
-  const bar = {
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-  };
 
   return (
     <>
@@ -76,7 +74,7 @@ function WriteTab({configuration}) {
         ListFooterComponentStyle={[styles.cards, styles.footer]}
         contentContainerStyle={styles.content}
       />
-      <View style={[styles.buttons, bar]}>
+      <View style={[styles.buttons, paint.card]}>
         <WriteButtons configuration={configuration} />
       </View>
     </>

@@ -1,5 +1,5 @@
 import {useAtomValue, useSetAtom} from 'jotai';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {canUseNfcAtom} from './phone';
 import {scanAtom} from './scan';
 import {servicesAtom} from './services';
@@ -36,5 +36,6 @@ export function useScanner(isInFront, onRead) {
     return () => controller.abort();
   }, [isListening, scan]);
 
-  return {needsStart: !isStarted, start: () => setStarted(true)};
+  const start = useCallback(() => setStarted(true), []);
+  return {needsStart: !isStarted, start};
 }

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useFormat} from '../../state/language';
@@ -8,23 +7,22 @@ import IconAction from '../common/IconAction';
 import PressableRow from '../common/PressableRow';
 import {Code, Muted, Strong} from '../common/Typography';
 
-/** A backup, or a stock configuration, which has no date, note or `onMore`. */
-function ArchiveRow({entry, onOpen, onMore}) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
+/**
+ * A backup, or a stock configuration, which has no date, note or `onMore`. Its
+ * fields come as props, so that reading the index anew redraws no row.
+ */
+function ArchiveRow({onOpen, onMore, ...entry}) {
+  const {colors, paint} = useTheme();
   const format = useFormat();
+  const {t} = format;
   const {modelCode, createdAt, note} = entry;
   const name = format.entryName(entry);
   const detail = createdAt
     ? format.dateTime(createdAt)
     : t(`model.${modelCode}`);
-  const palette = {
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-  };
 
   return (
-    <View style={[styles.row, palette]}>
+    <View style={[styles.row, paint.card]}>
       <PressableRow
         label={[name, modelCode, detail, note].filter(Boolean).join(', ')}
         onPress={() => onOpen(entry)}

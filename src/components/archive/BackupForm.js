@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../archive/backup';
 import {asFailure} from '../../constants/failures';
 import {characterCount} from '../../utils/text';
-import ActionButton from '../common/ActionButton';
-import ButtonRow from '../common/ButtonRow';
 import FailureNotice from '../common/FailureNotice';
 import TextField from '../common/TextField';
+import FormButtons from '../sheets/FormButtons';
 import Sheet from '../sheets/Sheet';
 
 /**
@@ -46,15 +45,12 @@ export default function BackupForm({
   }
 
   const footer = (
-    <ButtonRow>
-      <ActionButton label={t('common.cancel')} onPress={close} />
-      <ActionButton
-        kind="primary"
-        label={t('common.save')}
-        disabled={isSaving || nameError !== null || noteError !== null}
-        onPress={save}
-      />
-    </ButtonRow>
+    <FormButtons
+      label={t('common.save')}
+      disabled={isSaving || nameError !== null || noteError !== null}
+      onPress={save}
+      onCancel={close}
+    />
   );
 
   return (

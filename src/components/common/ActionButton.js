@@ -1,7 +1,8 @@
-import {StyleSheet, View} from 'react-native';
-import {Text, TouchableRipple, useTheme} from 'react-native-paper';
+import {StyleSheet, Text} from 'react-native';
+import {useTheme} from 'react-native-paper';
 import {RADIUS, TOUCH_TARGET} from '../../constants/theme';
 import Icon from './Icon';
+import Touchable from './Touchable';
 
 function paletteOf(kind, colors) {
   const outlined = {fill: colors.surface, edge: colors.outline};
@@ -28,30 +29,27 @@ export default function ActionButton({
 }) {
   const {fill, edge, ink} = paletteOf(kind, useTheme().colors);
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
       aria-label={spokenLabel}
       disabled={disabled}
-      onPress={() => onPress()}
-      rippleColor={`${ink}33`}
+      onPress={onPress}
       style={[
         styles.button,
         {backgroundColor: fill, borderColor: edge},
         disabled && styles.disabled,
         style,
       ]}>
-      <View style={styles.content}>
-        {icon && <Icon name={icon} color={ink} size={20} />}
-        <Text style={[styles.label, {color: ink}]}>{label}</Text>
-      </View>
-    </TouchableRipple>
+      {icon && <Icon name={icon} color={ink} size={20} />}
+      <Text style={[styles.label, {color: ink}]}>{label}</Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {borderRadius: RADIUS, borderWidth: 1, justifyContent: 'center'},
   disabled: {opacity: 0.4},
-  content: {
+  button: {
+    borderRadius: RADIUS,
+    borderWidth: 1,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 10,
     paddingVertical: 6,

@@ -1,17 +1,11 @@
-import {StyleSheet, View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
+import {StyleSheet} from 'react-native';
 import {GAP, TOUCH_TARGET} from '../../constants/theme';
+import Touchable from './Touchable';
 
-/** A full-width line that is one control. It is a button unless given a role. */
-export default function PressableRow({label, onPress, children, ...props}) {
+/** A full-width line that is one control. */
+export default function PressableRow({label, style, ...props}) {
   return (
-    <TouchableRipple
-      role="button"
-      aria-label={label}
-      onPress={() => onPress()}
-      {...props}>
-      <View style={styles.row}>{children}</View>
-    </TouchableRipple>
+    <Touchable aria-label={label} style={[styles.row, style]} {...props} />
   );
 }
 

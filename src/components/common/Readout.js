@@ -6,14 +6,16 @@ import {useFormat} from '../../state/language';
 
 /** A value as the instrument's own display would show it. */
 export default function Readout({parameter, value, isFaulty = false}) {
-  const {colors} = useTheme();
-  const palette = {
-    backgroundColor: colors.readout,
-    color: isFaulty ? colors.glowFault : colors.glow,
-  };
+  const {colors, paint} = useTheme();
   const face = isChoice(parameter) ? styles.words : styles.digits;
   return (
-    <Text style={[styles.window, face, palette]}>
+    <Text
+      style={[
+        styles.window,
+        face,
+        paint.readout,
+        isFaulty && {color: colors.glowFault},
+      ]}>
       {useFormat().value(parameter, value)}
     </Text>
   );

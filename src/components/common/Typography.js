@@ -1,9 +1,10 @@
-import {StyleSheet} from 'react-native';
-import {Text, useTheme} from 'react-native-paper';
+import {StyleSheet, Text} from 'react-native';
+import {useTheme} from 'react-native-paper';
 import {MONOSPACE} from '../../constants/theme';
 
 export function Title({style, ...props}) {
-  return <Text role="heading" style={[styles.title, style]} {...props} />;
+  const {ink} = useTheme().paint;
+  return <Text role="heading" style={[styles.title, ink, style]} {...props} />;
 }
 
 export function SectionTitle({style, ...props}) {
@@ -11,28 +12,31 @@ export function SectionTitle({style, ...props}) {
 }
 
 export function Strong({style, ...props}) {
-  return <Text style={[styles.body, styles.strong, style]} {...props} />;
+  const {ink} = useTheme().paint;
+  return <Text style={[styles.strong, ink, style]} {...props} />;
 }
 
 export function Body({style, ...props}) {
-  return <Text style={[styles.body, style]} {...props} />;
+  const {ink} = useTheme().paint;
+  return <Text style={[styles.body, ink, style]} {...props} />;
 }
 
 export function Muted({style, ...props}) {
-  const color = useTheme().colors.onSurfaceVariant;
-  return <Text style={[styles.muted, {color}, style]} {...props} />;
+  const {mutedInk} = useTheme().paint;
+  return <Text style={[styles.muted, mutedInk, style]} {...props} />;
 }
 
 /** A model code or a keypad code, as printed on the instrument. */
 export function Code({style, ...props}) {
-  return <Text style={[styles.code, style]} {...props} />;
+  const {ink} = useTheme().paint;
+  return <Text style={[styles.code, ink, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
   title: {fontSize: 21, fontWeight: '700'},
   section: {fontSize: 15, fontWeight: '700'},
   body: {fontSize: 16},
-  strong: {fontWeight: '700'},
+  strong: {fontSize: 16, fontWeight: '700'},
   muted: {fontSize: 14},
   code: {fontFamily: MONOSPACE, fontSize: 16, fontWeight: '700'},
 });

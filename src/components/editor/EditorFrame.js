@@ -4,9 +4,9 @@ import {isChoice} from '../../memory/faults';
 import {storedDefault, storedRange} from '../../memory/values';
 import {useFormat} from '../../state/language';
 import ActionButton from '../common/ActionButton';
-import ButtonRow from '../common/ButtonRow';
 import Notice from '../common/Notice';
 import {Muted, Strong} from '../common/Typography';
+import FormButtons from '../sheets/FormButtons';
 import Sheet from '../sheets/Sheet';
 
 function Fact({name, text}) {
@@ -34,15 +34,12 @@ export default function EditorFrame({
   const defaultValue = storedDefault(parameter);
 
   const footer = (
-    <ButtonRow>
-      <ActionButton label={t('common.cancel')} onPress={close} />
-      <ActionButton
-        kind="primary"
-        label={t('editor.set')}
-        disabled={draft === undefined}
-        onPress={() => close(draft)}
-      />
-    </ButtonRow>
+    <FormButtons
+      label={t('editor.set')}
+      disabled={draft === undefined}
+      onPress={() => close(draft)}
+      onCancel={close}
+    />
   );
 
   return (

@@ -13,7 +13,7 @@ import ActionButton from '../common/ActionButton';
 import FieldError from '../common/FieldError';
 import {Code, Strong} from '../common/Typography';
 import EditorFrame from './EditorFrame';
-import StepperKey from './StepperKey';
+import StepperKey from '../common/StepperKey';
 
 export default function NumberEditor(props) {
   const {parameter, value, close} = props;

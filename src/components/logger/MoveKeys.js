@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import StepperKey from '../editor/StepperKey';
+import StepperKey from '../common/StepperKey';
 
 const ZOOM_STEP = 2;
 const PAN_STEP = 0.5;

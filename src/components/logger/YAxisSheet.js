@@ -10,10 +10,10 @@ import {axisNumber} from '../../logger/chartText';
 import {toDisplayed} from '../../memory/values';
 import {useFormat} from '../../state/language';
 import ActionButton from '../common/ActionButton';
-import ButtonRow from '../common/ButtonRow';
 import ChoiceList from '../common/ChoiceList';
 import TextField from '../common/TextField';
 import {Muted} from '../common/Typography';
+import FormButtons from '../sheets/FormButtons';
 import Sheet from '../sheets/Sheet';
 
 const LIMITS = {min: -99999, max: 99999};
@@ -76,15 +76,12 @@ export default function YAxisSheet({prefs, scale, close}) {
   const changes = isFixed ? {yMode, yMin: min.value, yMax: max.value} : {yMode};
 
   const footer = (
-    <ButtonRow>
-      <ActionButton label={t('common.cancel')} onPress={close} />
-      <ActionButton
-        kind="primary"
-        label={t('editor.set')}
-        disabled={isFixed && Boolean(min.error || maxError)}
-        onPress={() => close(changes)}
-      />
-    </ButtonRow>
+    <FormButtons
+      label={t('editor.set')}
+      disabled={isFixed && Boolean(min.error || maxError)}
+      onPress={() => close(changes)}
+      onCancel={close}
+    />
   );
 
   return (

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useFormat} from '../../state/language';
@@ -9,34 +8,29 @@ import PressableRow from '../common/PressableRow';
 import {Strong} from '../common/Typography';
 
 function GroupRow({group, isOpen, editedCount, faultCount, onToggle}) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  const name = useFormat().label(group);
+  const {t, label} = useFormat();
+  const {colors, paint} = useTheme();
+  const name = label(group);
   const edited =
     editedCount > 0 && t('parameters.edited', {count: editedCount});
   const faulty = faultCount > 0 && t('parameters.faulty', {count: faultCount});
-  const palette = {
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-  };
 
   return (
-    <View style={[styles.group, palette]}>
-      <PressableRow
-        label={[name, edited, faulty].filter(Boolean).join(', ')}
-        aria-expanded={isOpen}
-        onPress={() => onToggle(group)}>
-        <View style={styles.words}>
-          <Strong style={styles.name}>{name}</Strong>
-          {faulty && <Badge tone="error" icon="alert-circle" text={faulty} />}
-          {edited && <Badge tone="warning" icon="ellipse" text={edited} />}
-        </View>
-        <Icon
-          name={isOpen ? 'chevron-up' : 'chevron-down'}
-          color={colors.onSurfaceVariant}
-        />
-      </PressableRow>
-    </View>
+    <PressableRow
+      style={[styles.group, paint.card]}
+      label={[name, edited, faulty].filter(Boolean).join(', ')}
+      aria-expanded={isOpen}
+      onPress={() => onToggle(group)}>
+      <View style={styles.words}>
+        <Strong style={styles.name}>{name}</Strong>
+        {faulty && <Badge tone="error" icon="alert-circle" text={faulty} />}
+        {edited && <Badge tone="warning" icon="ellipse" text={edited} />}
+      </View>
+      <Icon
+        name={isOpen ? 'chevron-up' : 'chevron-down'}
+        color={colors.onSurfaceVariant}
+      />
+    </PressableRow>
   );
 }
 

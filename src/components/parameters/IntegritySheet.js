@@ -44,19 +44,26 @@ export default function IntegritySheet({configuration, occasion, close}) {
     </>
   );
 
+  const list = {
+    data: [...openFaults.values()],
+    keyExtractor: fault => fault.paramId,
+    renderItem: ({item}) => (
+      <FaultRow
+        parameter={model.parameterById.get(item.paramId)}
+        fault={item}
+      />
+    ),
+    initialNumToRender: 6,
+    windowSize: 5,
+  };
+
   return (
     <Sheet
       title={t('integrity.title', {count: openFaults.size})}
       footer={footer}
+      list={list}
       onDismiss={close}>
       <Body>{t(`integrity.occasion.${occasion}`)}</Body>
-      {Array.from(openFaults, ([id, fault]) => (
-        <FaultRow
-          key={id}
-          parameter={model.parameterById.get(id)}
-          fault={fault}
-        />
-      ))}
     </Sheet>
   );
 }

@@ -83,7 +83,8 @@ function ParameterList({configuration, query}) {
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      windowSize={5}
+      maxToRenderPerBatch={6}
+      windowSize={3}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useFormat} from '../../state/language';
@@ -12,10 +11,10 @@ import {Body, Code} from '../common/Typography';
 const MIN_LABEL_WIDTH = 112;
 
 function ParameterRow({parameter, value, isEdited, isFaulty, onEdit}) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, paint} = useTheme();
   const {fontScale} = useWindowDimensions();
   const format = useFormat();
+  const {t} = format;
   const label = format.label(parameter);
   const spoken = [
     parameter.code,
@@ -24,34 +23,28 @@ function ParameterRow({parameter, value, isEdited, isFaulty, onEdit}) {
     isEdited && t('parameters.isEdited'),
     isFaulty && t('parameters.isFaulty'),
   ];
-  const palette = {
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-  };
 
   return (
-    <View style={[styles.row, palette]}>
-      <PressableRow
-        label={spoken.filter(Boolean).join(', ')}
-        onPress={() => onEdit(parameter)}>
-        <View style={styles.line}>
-          <View
-            style={[styles.words, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
-            <View style={styles.code}>
-              <Code>{parameter.code}</Code>
-              {isEdited && (
-                <Icon name="ellipse" color={colors.warning} size={13} />
-              )}
-              {isFaulty && (
-                <Icon name="alert-circle" color={colors.error} size={18} />
-              )}
-            </View>
-            <Body>{label}</Body>
+    <PressableRow
+      style={[styles.row, paint.card]}
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onEdit(parameter)}>
+      <View style={styles.line}>
+        <View style={[styles.words, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
+          <View style={styles.code}>
+            <Code>{parameter.code}</Code>
+            {isEdited && (
+              <Icon name="ellipse" color={colors.warning} size={13} />
+            )}
+            {isFaulty && (
+              <Icon name="alert-circle" color={colors.error} size={18} />
+            )}
           </View>
-          <Readout parameter={parameter} value={value} isFaulty={isFaulty} />
+          <Body>{label}</Body>
         </View>
-      </PressableRow>
-    </View>
+        <Readout parameter={parameter} value={value} isFaulty={isFaulty} />
+      </View>
+    </PressableRow>
   );
 }
 

@@ -1,4 +1,5 @@
 import {useAtomValue} from 'jotai';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../state/language';
@@ -13,7 +14,7 @@ import {Body, Title} from '../common/Typography';
 import {useAnnouncement} from '../common/useAnnouncement';
 import TouchAnimation from '../TouchAnimation';
 
-export default function ScanStatusCard({isInFront, needsStart, onStart}) {
+function ScanStatusCard({isInFront, needsStart, onStart}) {
   const {t} = useTranslation();
   const format = useFormat();
   const isNfcOn = useAtomValue(nfcStatusAtom) === 'on';
@@ -57,6 +58,8 @@ export default function ScanStatusCard({isInFront, needsStart, onStart}) {
     </Panel>
   );
 }
+
+export default memo(ScanStatusCard);
 
 const styles = StyleSheet.create({
   stage: {alignItems: 'center', gap: 28, paddingTop: 8, paddingBottom: 16},

@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import {
   AccessibilityInfo,
   BackHandler,
+  FlatList,
   Keyboard,
   KeyboardAvoidingView,
   Platform,
@@ -35,13 +36,15 @@ function useBackButton(onBack) {
 /**
  * A panel at the foot of the screen that stays above the keyboard. Its content
  * scrolls and its `footer` does not. The back button dismisses it, and so does
- * a tap outside, unless it `holdsInput` that a stray tap would lose.
+ * a tap outside, unless it `holdsInput` that a stray tap would lose. Long
+ * content can follow the children as a `list`, given as FlatList's props.
  */
 export default function Sheet({
   title,
   footer,
   holdsInput,
   onDismiss,
+  list,
   children,
 }) {
   const {colors} = useTheme();
@@ -63,6 +66,20 @@ export default function Sheet({
     paddingRight: insets.right,
   };
 
+  const content = (
+    <>
+      <View
+        ref={titleRef}
+        accessible
+        role="heading"
+        tabIndex={-1}
+        style={styles.heading}>
+        <Strong style={styles.title}>{title}</Strong>
+      </View>
+      {children}
+    </>
+  );
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -75,19 +92,20 @@ export default function Sheet({
         style={styles.outside}
       />
       <View role="dialog" aria-label={title} style={[styles.panel, panel]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          <View
-            ref={titleRef}
-            accessible
-            role="heading"
-            tabIndex={-1}
-            style={styles.heading}>
-            <Strong style={styles.title}>{title}</Strong>
-          </View>
-          {children}
-        </ScrollView>
+        {list ? (
+          <FlatList
+            {...list}
+            ListHeaderComponent={content}
+            ListHeaderComponentStyle={styles.listHeader}
+            contentContainerStyle={styles.content}
+          />
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {content}
+          </ScrollView>
+        )}
         <View style={[styles.footer, {borderColor: colors.outlineVariant}]}>
           {footer}
         </View>
@@ -105,6 +123,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS,
   },
   content: {padding: 16, gap: GAP},
+  listHeader: {gap: GAP},
   heading: {outlineStyle: 'solid', outlineWidth: 0},
   title: {fontSize: 21},
   footer: {

@@ -9,7 +9,7 @@ import {Body, Code, Muted} from '../common/Typography';
 
 function ChangeRow({parameter, from, to}) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {paint} = useTheme();
   const format = useFormat();
   const isRewrite = from === to;
   const spoken = t(isRewrite ? 'write.spokenRewrite' : 'write.spokenChange', {
@@ -17,13 +17,9 @@ function ChangeRow({parameter, from, to}) {
     from: format.value(parameter, from),
     to: format.value(parameter, to),
   });
-  const palette = {
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-  };
 
   return (
-    <View accessible aria-label={spoken} style={[styles.row, palette]}>
+    <View accessible aria-label={spoken} style={[styles.row, paint.card]}>
       <Body>
         <Code>{parameter.code}</Code> {format.label(parameter)}
       </Body>

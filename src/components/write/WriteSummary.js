@@ -1,4 +1,5 @@
 import {useAtomValue, useSetAtom} from 'jotai';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
@@ -29,7 +30,7 @@ function CloneWarning({model, values}) {
 }
 
 /** Where the write will go, and whether it is a clone. */
-export default function WriteSummary({configuration}) {
+function WriteSummary({configuration}) {
   const {t} = useTranslation();
   const format = useFormat();
   const isUnderWay = useAtomValue(isWriteUnderWayAtom);
@@ -64,6 +65,8 @@ export default function WriteSummary({configuration}) {
     </>
   );
 }
+
+export default memo(WriteSummary);
 
 const styles = StyleSheet.create({
   target: {padding: GAP},

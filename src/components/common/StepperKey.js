@@ -1,7 +1,9 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Text, TouchableRipple, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {RADIUS, TOUCH_TARGET} from '../../constants/theme';
+import Touchable from './Touchable';
+import {Strong} from './Typography';
 
 const HOLD_MS = 350;
 const REPEAT_MS = 70;
@@ -31,8 +33,7 @@ export default function StepperKey({
   }, [isHeld]);
 
   return (
-    <TouchableRipple
-      role="button"
+    <Touchable
       aria-label={label}
       disabled={disabled}
       delayLongPress={HOLD_MS}
@@ -44,8 +45,8 @@ export default function StepperKey({
         {backgroundColor: colors.surfaceVariant},
         disabled && styles.disabled,
       ]}>
-      <Text style={styles.symbol}>{symbol}</Text>
-    </TouchableRipple>
+      <Strong style={styles.symbol}>{symbol}</Strong>
+    </Touchable>
   );
 }
 
@@ -58,5 +59,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   disabled: {opacity: 0.4},
-  symbol: {fontSize: 28, fontWeight: '600', userSelect: 'none'},
+  symbol: {fontSize: 28, userSelect: 'none'},
 });
