@@ -1,7 +1,8 @@
 import {createRoot} from 'react-dom/client';
+import App from '../App';
 import BenchPanel from './bench/BenchPanel';
 import {createBench} from './bench/createBench';
-import {mountApp} from './mountApp';
+import {loadIconFont} from './iconFont';
 import {browserServices} from './standIns/browserServices';
 import {createFakeRadio} from './standIns/fakeRadio';
 
@@ -14,4 +15,8 @@ window.bench = {touch: radio.touch, lift: radio.lift};
 createRoot(document.getElementById('workbench')).render(
   <BenchPanel bench={createBench(radio)} />,
 );
-mountApp(document.getElementById('phone'), {...browserServices, radio});
+loadIconFont().then(() =>
+  createRoot(document.getElementById('phone')).render(
+    <App services={{...browserServices, radio}} />,
+  ),
+);

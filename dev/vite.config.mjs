@@ -4,11 +4,16 @@ import {defineConfig} from 'vite';
 const extensions = ['.web.js', '.js', '.mjs', '.json'];
 const jsxInJs = {'.js': 'jsx'};
 
-export default defineConfig(({mode}) => ({
+export default defineConfig(({command, mode}) => ({
   root: import.meta.dirname,
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
-  oxc: {include: /\.js$/, exclude: /node_modules/, lang: 'jsx'},
+  // A build parses JSX in .js files by `moduleTypes` alone.
+  oxc: command === 'serve' && {
+    include: /\.js$/,
+    exclude: /node_modules/,
+    lang: 'jsx',
+  },
   optimizeDeps: {
     include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
     rolldownOptions: {resolve: {extensions}, moduleTypes: jsxInJs},

@@ -3,9 +3,11 @@ import {FakeInstrument} from './FakeInstrument';
 
 const stock = id => stockConfigurations.find(each => each.id === id).values;
 
-/** A working day of a heated tank that is drawn down and refilled twice. */
-export function tankLog(sampleCount = 107) {
-  const rows = Array.from({length: sampleCount}, (_, index) => {
+const FULL_LOG = 107;
+
+/** The last hours of a heated tank that is drawn down and refilled twice. */
+export function tankLog() {
+  const rows = Array.from({length: FULL_LOG}, (_, index) => {
     const sinceRefill = (index + 5) % 42;
     const ripple = Math.sin(index * 1.7) * 0.4;
     const level =
@@ -14,10 +16,13 @@ export function tankLog(sampleCount = 107) {
       sinceRefill < 4
         ? sinceRefill * 3.5
         : 14 * Math.exp((4 - sinceRefill) / 8);
-    const ambient = 16 + 6 * Math.sin((index / 107) * Math.PI);
+    const ambient = 16 + 6 * Math.sin((index / FULL_LOG) * Math.PI);
     return [level + ripple, 55 - chill + ripple / 2, ambient + ripple / 3];
   });
-  return {startAt: new Date('2027-01-05T05:00:00Z'), intervalSec: 600, rows};
+  const intervalSec = 600;
+  const lastTick = Math.floor(Date.now() / 1000 / intervalSec);
+  const startAt = new Date((lastTick - rows.length + 1) * intervalSec * 1000);
+  return {startAt, intervalSec, rows};
 }
 
 const SAMPLES = {

@@ -5,6 +5,7 @@ export default async function startPreview() {
     configFile: 'dev/vite.config.mjs',
     // Its own cache, so that a running `npm run dev` is not disturbed.
     cacheDir: '../node_modules/.vite-tests',
+    optimizeDeps: {force: true},
     logLevel: 'warn',
     server: {port: 5273, hmr: false, watch: null},
   });
