@@ -104,8 +104,9 @@ function TouchAnimation({state}) {
         <Stroke d={KEYS} color={colors.outline} width={13} />
       </Layer>
       <Layer
-        key={state}
-        style={slide(inContact ? -HALF_WAY : swing(0, -REACH))}>
+        style={slide(
+          inContact ? swing(-HALF_WAY, -HALF_WAY) : swing(0, -REACH),
+        )}>
         <Rect
           x={190}
           y={4}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,7 +20,10 @@ function SearchableParameters({configuration}) {
 
 export default function ParametersScreen() {
   const {t} = useTranslation();
-  const configuration = useAtomValue(configurationAtom);
+  const current = useAtomValue(configurationAtom);
+  // Behind another tab it redraws in spare time, so it never holds up a write.
+  const deferred = useDeferredValue(current);
+  const configuration = useIsFocused() ? current : deferred;
 
   if (!configuration) {
     return (

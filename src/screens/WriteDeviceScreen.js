@@ -19,26 +19,21 @@ import {hasSomethingToWrite, listChanges} from '../configuration/coverage';
 import {GAP} from '../constants/theme';
 import {configurationAtom} from '../state/configuration';
 import {useWriteLifecycle} from '../state/useWriteLifecycle';
-import {
-  WritePhase,
-  isWriteUnderWayAtom,
-  writePhaseAtom,
-} from '../state/writeRun';
+import {isWriteCompleteAtom, isWriteUnderWayAtom} from '../state/writeRun';
 
 function WriteTab({configuration}) {
   const {t} = useTranslation();
   const {paint} = useTheme();
-  const phase = useAtomValue(writePhaseAtom);
   const isUnderWay = useAtomValue(isWriteUnderWayAtom);
-  const isComplete = phase === WritePhase.complete;
+  const isComplete = useAtomValue(isWriteCompleteAtom);
   const changes = listChanges(configuration);
 
   const list = useRef(null);
   useEffect(() => {
-    if (phase !== WritePhase.idle) {
+    if (isUnderWay) {
       list.current.scrollToOffset({offset: 0, animated: false});
     }
-  }, [phase]);
+  }, [isUnderWay]);
 
   const header = (
     <View style={styles.cards}>

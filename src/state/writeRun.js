@@ -33,6 +33,10 @@ export const isWriteUnderWayAtom = atom(get =>
   [WritePhase.waiting, WritePhase.writing].includes(get(writePhaseAtom)),
 );
 
+export const isWriteCompleteAtom = atom(
+  get => get(writePhaseAtom) === WritePhase.complete,
+);
+
 export const clearWriteRunAtom = atom(null, (get, set) => {
   set(writeRunAtom, NO_WRITE);
   set(cloneRunAtom, null);
