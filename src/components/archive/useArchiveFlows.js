@@ -92,11 +92,11 @@ function createFlows({store, ask, format, mayDropEdits, open}) {
   async function importFile() {
     const imported = await store.set(importBackupAtom);
     if (imported) {
-      showSuccess(t('archive.imported', {name: imported.backup.name}));
       await tellAdjustments(
         t('archive.adjusted.imported'),
         imported.adjustments,
       );
+      showSuccess(t('archive.imported', {name: imported.backup.name}));
     }
   }
 
