@@ -31,7 +31,7 @@ const SAMPLES = {
     serial: 24100317,
     values: stock('pid480-bakery-oven'),
   },
-  'Spare, to clone onto': {
+  'Spare unit': {
     modelCode: 'PID480',
     serial: 24100562,
     values: {setpoint1: 60, modbusAddress: 2},

@@ -1,7 +1,7 @@
 import {isValid} from '../memory/faults';
 import {clampToRange} from '../memory/values';
 
-export const InputProblem = Object.freeze({
+const InputProblem = Object.freeze({
   empty: 'empty',
   noDigits: 'noDigits',
   severalMarks: 'severalMarks',

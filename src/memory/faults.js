@@ -1,7 +1,7 @@
 import {blockAt, blockOf, failingBlocks, parameterArea} from './blocks';
 import {clampToRange, getValue, storedDefault, valuesById} from './values';
 
-export const FaultReason = Object.freeze({
+const FaultReason = Object.freeze({
   checksum: 'checksum',
   outOfRange: 'out_of_range',
   invalidOption: 'invalid_option',

@@ -4,7 +4,7 @@ import {servicesAtom} from './services';
 
 /** 'on', 'off' or 'absent', and 'unknown' until the radio has answered. */
 export const nfcStatusAtom = atom('unknown');
-export const inForegroundAtom = atom(true);
+const inForegroundAtom = atom(true);
 export const phoneLanguagesAtom = atom([]);
 
 export const canUseNfcAtom = atom(
