@@ -13,8 +13,8 @@ body {
   height: 100dvh;
   overflow: clip;
 }
-/* A phone shows the caret and no ring. */
-#phone input {
+/* A phone draws no focus ring around these. */
+#phone :is(input, textarea, h1) {
   outline: none;
 }
 #workbench {

@@ -68,12 +68,7 @@ export default function Sheet({
 
   const content = (
     <>
-      <View
-        ref={titleRef}
-        accessible
-        role="heading"
-        tabIndex={-1}
-        style={styles.heading}>
+      <View ref={titleRef} accessible role="heading" tabIndex={-1}>
         <Strong style={styles.title}>{title}</Strong>
       </View>
       {children}
@@ -124,7 +119,6 @@ const styles = StyleSheet.create({
   },
   content: {padding: 16, gap: GAP},
   listHeader: {gap: GAP},
-  heading: {outlineStyle: 'solid', outlineWidth: 0},
   title: {fontSize: 21},
   footer: {
     paddingHorizontal: 16,
