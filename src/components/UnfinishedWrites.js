@@ -1,5 +1,6 @@
 import {useAtomValue, useSetAtom} from 'jotai';
 import {useTranslation} from 'react-i18next';
+import {unsettledUidAtom} from '../state/configuration';
 import {useFormat} from '../state/language';
 import {useAsk} from '../state/sheet';
 import {showFailureAtom} from '../state/toasts';
@@ -17,14 +18,16 @@ function UnfinishedWrite({record}) {
   const format = useFormat();
   const ask = useAsk();
   const dismissRecord = useSetAtom(dismissRecordAtom);
+  const isLoaded = useAtomValue(unsettledUidAtom) === record.uid;
   const showFailure = useSetAtom(showFailureAtom);
 
   const device = record.unreadable
     ? t('device.tag', {uid: record.uid})
     : format.modelAndSerial(record.modelCode, record);
+  const advice = isLoaded ? 'unfinished.writeAdvice' : 'unfinished.advice';
   const message = record.unreadable
     ? t('unfinished.unreadable')
-    : t('unfinished.advice', {time: format.dateTime(record.startedAt)});
+    : t(advice, {time: format.dateTime(record.startedAt)});
 
   async function dismiss() {
     const agreed = await ask(QuestionSheet, {

@@ -39,6 +39,7 @@ function WriteTab({configuration}) {
     <View style={styles.cards}>
       <NfcNotice />
       <WriteProgressCard />
+      {!isUnderWay && <UnfinishedWrites />}
       <ClonedUnits />
       <FaultsNotice count={configuration.openFaults.size} />
       {!isComplete && <WriteSummary configuration={configuration} />}
@@ -65,8 +66,6 @@ function WriteTab({configuration}) {
         keyExtractor={({parameter}) => parameter.id}
         renderItem={({item}) => <ChangeRow {...item} />}
         ListHeaderComponent={header}
-        ListFooterComponent={isUnderWay ? null : UnfinishedWrites}
-        ListFooterComponentStyle={[styles.cards, styles.footer]}
         contentContainerStyle={styles.content}
       />
       <View style={[styles.buttons, paint.card]}>
@@ -97,6 +96,5 @@ export default function WriteDeviceScreen() {
 const styles = StyleSheet.create({
   content: {padding: GAP},
   cards: {gap: GAP},
-  footer: {marginTop: GAP},
   buttons: {padding: GAP, borderTopWidth: 1},
 });

@@ -10,6 +10,12 @@ export const dirtyCountAtom = atom(
   get => get(configurationAtom)?.dirty.size ?? 0,
 );
 
+/** The UID of the device whose unfinished write the next write would settle. */
+export const unsettledUidAtom = atom(get => {
+  const {device, unsettled = {}} = get(configurationAtom) ?? {};
+  return Object.keys(unsettled).length > 0 ? device.uid : null;
+});
+
 /**
  * Replaces the working configuration with `change(current)`, unless a write
  * is under way. Returns whether it did.

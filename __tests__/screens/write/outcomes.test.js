@@ -151,6 +151,14 @@ describe('lost contact', () => {
     expect(queryText(UNTOUCHED)).toBeNull();
   });
 
+  test('and then cancelled still warns that the device is unfinished', async () => {
+    await cutWrite();
+
+    await press('Cancel');
+
+    expect(text(/Write to that device again/)).toBeVisible();
+  });
+
   test('three times without a finished block offers Retry', async () => {
     const app = await cutWrite();
     await loseContactAtOnce(app);
