@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useAtomValue} from 'jotai';
+import {useAtomValue, useStore} from 'jotai';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -19,7 +19,25 @@ import {hasSomethingToWrite, listChanges} from '../configuration/coverage';
 import {GAP} from '../constants/theme';
 import {configurationAtom} from '../state/configuration';
 import {useWriteLifecycle} from '../state/useWriteLifecycle';
-import {isWriteCompleteAtom, isWriteUnderWayAtom} from '../state/writeRun';
+import {
+  isWriteCompleteAtom,
+  isWriteUnderWayAtom,
+  writePhaseAtom,
+} from '../state/writeRun';
+
+/** A ref for a list that returns to its top, where each new phase is told. */
+function useListFollowingWrite() {
+  const store = useStore();
+  const list = useRef(null);
+  useEffect(
+    () =>
+      store.sub(writePhaseAtom, () =>
+        list.current?.scrollToOffset({offset: 0, animated: false}),
+      ),
+    [store],
+  );
+  return list;
+}
 
 function WriteTab({configuration}) {
   const {t} = useTranslation();
@@ -28,12 +46,7 @@ function WriteTab({configuration}) {
   const isComplete = useAtomValue(isWriteCompleteAtom);
   const changes = listChanges(configuration);
 
-  const list = useRef(null);
-  useEffect(() => {
-    if (isUnderWay) {
-      list.current.scrollToOffset({offset: 0, animated: false});
-    }
-  }, [isUnderWay]);
+  const list = useListFollowingWrite();
 
   const header = (
     <View style={styles.cards}>
