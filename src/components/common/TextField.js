@@ -5,7 +5,7 @@ import FieldError from './FieldError';
 import {Strong} from './Typography';
 
 /** A text input with its label above it and its error below. */
-export default function TextField({label, error, style, ...props}) {
+export default function TextField({label, error, ...props}) {
   const {colors} = useTheme();
   const palette = {
     color: colors.onSurface,
@@ -16,7 +16,7 @@ export default function TextField({label, error, style, ...props}) {
       <Strong aria-hidden>{label}</Strong>
       <TextInput
         aria-label={label}
-        style={[styles.input, palette, style]}
+        style={[styles.input, palette]}
         {...props}
       />
       {error && <FieldError text={error} />}
