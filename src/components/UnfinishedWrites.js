@@ -13,7 +13,7 @@ import ActionButton from './common/ActionButton';
 import Notice from './common/Notice';
 import QuestionSheet from './sheets/QuestionSheet';
 
-function UnfinishedWrite({record}) {
+function UnfinishedWrite({record, onReload}) {
   const {t} = useTranslation();
   const format = useFormat();
   const ask = useAsk();
@@ -44,6 +44,9 @@ function UnfinishedWrite({record}) {
 
   return (
     <Notice title={t('unfinished.entry', {device})} message={message}>
+      {record.unreadable && (
+        <ActionButton label={t('common.readAgain')} onPress={onReload} />
+      )}
       <ActionButton label={t('unfinished.dismiss.action')} onPress={dismiss} />
     </Notice>
   );
@@ -62,7 +65,7 @@ export default function UnfinishedWrites() {
         </Notice>
       )}
       {records.map(record => (
-        <UnfinishedWrite key={record.uid} record={record} />
+        <UnfinishedWrite key={record.uid} record={record} onReload={reload} />
       ))}
     </>
   );
